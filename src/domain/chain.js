@@ -1,0 +1,106 @@
+import {z} from 'zod';
+import {EFFECTS, getDefaultParams} from './effects';
+
+export const SLOT_COUNT = 4;
+
+const createParamSchema = ({min, max, default: defaultValue, unit}) => {
+  // A parameter with no unit is an index or a count.
+  const numberSchema = unit === undefined ? z.int() : z.number();
+  return numberSchema.min(min).max(max).default(defaultValue);
+};
+
+const createSlotSchema = ({id, params}) =>
+  z.object({
+    effectType: z.literal(id),
+    bypass: z.boolean().default(false),
+    params: z
+      .strictObject(
+        Object.fromEntries(
+          Object.entries(params).map(([name, definition]) => [
+            name,
+            createParamSchema(definition),
+          ]),
+        ),
+      )
+      .prefault({}),
+  });
+
+const slotSchema = z.discriminatedUnion(
+  'effectType',
+  [{id: null, params: {}}, ...EFFECTS].map(createSlotSchema),
+);
+
+export const listEffectTypes = slots =>
+  slots.map(slot => slot.effectType).filter(Boolean);
+
+const hasUniqueEffects = slots => {
+  const effectTypes = listEffectTypes(slots);
+  return new Set(effectTypes).size === effectTypes.length;
+};
+
+const createSlot = (index, effectType = null) => ({
+  index,
+  effectType,
+  bypass: false,
+  params: effectType ? getDefaultParams(effectType) : {},
+});
+
+const padAndIndexSlots = slots =>
+  Array.from({length: SLOT_COUNT}, (_, index) => ({
+    ...createSlot(index),
+    ...slots[index],
+    index,
+  }));
+
+/** Validates up to four partial slots and returns four whole ones, with defaults filled in. */
+export const slotsSchema = z
+  .array(slotSchema)
+  .max(SLOT_COUNT, `A chain holds at most ${SLOT_COUNT} effects`)
+  .refine(hasUniqueEffects, 'An effect can appear only once in a chain')
+  .transform(padAndIndexSlots);
+
+export const createEmptySlots = () => padAndIndexSlots([]);
+
+/** Returns the index of the slot other than `index` that holds `effectType`, or -1. */
+export const findConflictingSlotIndex = (slots, index, effectType) =>
+  slots.findIndex(
+    slot =>
+      effectType !== null &&
+      slot.index !== index &&
+      slot.effectType === effectType,
+  );
+
+const updateSlot = (slots, index, changes) =>
+  slots.map(slot => (slot.index === index ? {...slot, ...changes} : slot));
+
+/** Each edit takes (slots, options) and returns the new slots. */
+export const slotEdits = {
+  setEffect: (slots, {index, effectType}) =>
+    slots[index].effectType === effectType ||
+    findConflictingSlotIndex(slots, index, effectType) >= 0
+      ? slots
+      : updateSlot(slots, index, createSlot(index, effectType)),
+
+  setParam: (slots, {index, name, value}) =>
+    name in slots[index].params
+      ? updateSlot(slots, index, {
+          params: {...slots[index].params, [name]: value},
+        })
+      : slots,
+
+  toggleBypass: (slots, {index}) =>
+    slots[index].effectType
+      ? updateSlot(slots, index, {bypass: !slots[index].bypass})
+      : slots,
+
+  resetParams: (slots, {index}) =>
+    updateSlot(slots, index, {
+      params: getDefaultParams(slots[index].effectType),
+    }),
+
+  moveSlot: (slots, {index, toIndex}) => {
+    const reordered = slots.filter(slot => slot.index !== index);
+    reordered.splice(toIndex, 0, slots[index]);
+    return padAndIndexSlots(reordered);
+  },
+};
