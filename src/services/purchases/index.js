@@ -25,9 +25,17 @@ const limitDuration = promise =>
  * Wraps the EmberlarkPurchases module (docs/unlocks.md). Whatever a call learns about ownership is
  * sent to onEntitlementChange listeners as a report, even if the call has already timed out.
  */
-export const createPurchasesService = (nativeModule, {network}) => {
+export const createPurchasesService = (
+  nativeModule,
+  {network, getTimeMs = Date.now},
+) => {
   const emitter = mitt();
   let lastSequence = 0;
+
+  const getTimestamp = () => new Date(getTimeMs()).toISOString();
+
+  const emitReport = report =>
+    emitter.emit('report', {...report, receivedAt: getTimestamp()});
 
   const requireNetwork = async () => {
     // Both stores can answer from a cache while offline, so their success proves nothing.
@@ -50,7 +58,7 @@ export const createPurchasesService = (nativeModule, {network}) => {
         status === 'found' ? parseMicAppRecord(text) : status,
       () => 'unreadable',
     );
-    emitter.emit('report', {kind: 'record', sequence, recordStatus});
+    emitReport({kind: 'record', sequence, recordStatus});
   };
 
   const queryStore = async onlineKind => {
@@ -62,7 +70,8 @@ export const createPurchasesService = (nativeModule, {network}) => {
     ]);
     const isOnline = wasOnline && (await network.isOnline());
     const kind = isOnline ? onlineKind : 'offlineCheck';
-    emitter.emit('report', {kind, sequence, purchases});
+    emitReport({kind, sequence, purchases});
+    return purchases;
   };
 
   const checkStore = () => limitDuration(queryStore('quietCheck'));
@@ -86,6 +95,27 @@ export const createPurchasesService = (nativeModule, {network}) => {
     }
   };
 
+  const isListedByStore = async productId =>
+    (await checkStore()).some(purchase => purchase.productId === productId);
+
+  /** Resolves once the product has been reported as purchased or pending. */
+  const buy = async productId => {
+    await fetchProducts([productId]);
+    try {
+      // No timeout: the payment sheet is open.
+      const purchase = await nativeModule.purchase(productId);
+      const sequence = ++lastSequence;
+      emitReport({kind: 'purchase', sequence, purchases: [purchase]});
+    } catch (error) {
+      if (
+        error.code !== 'alreadyOwned' ||
+        !(await isListedByStore(productId))
+      ) {
+        throw error;
+      }
+    }
+  };
+
   nativeModule.addListener('purchasesChanged', () =>
     // After a failure, the next quiet check finds the change.
     Promise.allSettled([restore({quiet: true})]),
@@ -93,18 +123,7 @@ export const createPurchasesService = (nativeModule, {network}) => {
 
   return {
     listProducts: () => fetchProducts(ALL_PRODUCT_IDS),
-
-    buy: async productId => {
-      await fetchProducts([productId]);
-      // No timeout: the payment sheet is open.
-      const purchase = await nativeModule.purchase(productId);
-      emitter.emit('report', {
-        kind: 'purchase',
-        sequence: ++lastSequence,
-        purchases: [purchase],
-      });
-    },
-
+    buy,
     restore,
 
     onEntitlementChange: listener => {
@@ -118,7 +137,7 @@ export const createPurchasesService = (nativeModule, {network}) => {
       nativeModule.publishRecord(
         serializeRecord({
           appId: OWN_APP_ID,
-          updatedAt: new Date().toISOString(),
+          updatedAt: getTimestamp(),
           productIds,
         }),
       ),

@@ -1,0 +1,55 @@
+/** The purchases of one store account, kept in `state.get().purchases`. */
+export const createStoreAccount = state => {
+  const listPurchases = () => state.get().purchases;
+
+  const findActivePurchase = productId =>
+    listPurchases().find(
+      purchase =>
+        purchase.productId === productId && purchase.state !== 'refunded',
+    );
+
+  const updatePurchase = (token, changes) =>
+    state.update({
+      purchases: listPurchases().map(purchase =>
+        purchase.token === token ? {...purchase, ...changes} : purchase,
+      ),
+    });
+
+  const addPurchase = (productId, purchaseState) => {
+    const purchaseCount = state.get().purchaseCount + 1;
+    const purchase = {
+      productId,
+      state: purchaseState,
+      token: `token-${purchaseCount}`,
+      isAcknowledged: false,
+    };
+    state.update({purchaseCount, purchases: [...listPurchases(), purchase]});
+    return purchase;
+  };
+
+  return {
+    listPurchases,
+    findActivePurchase,
+    addPurchase,
+
+    /** Buys the product outside the app, or confirms its pending payment. */
+    grant: productId => {
+      const {token} =
+        findActivePurchase(productId) ?? addPurchase(productId, 'pending');
+      updatePurchase(token, {state: 'purchased'});
+    },
+
+    refund: productId =>
+      updatePurchase(findActivePurchase(productId)?.token, {state: 'refunded'}),
+
+    /** Drops the product without a trace, as Play does after a refund or a declined payment. */
+    remove: productId =>
+      state.update({
+        purchases: listPurchases().filter(
+          purchase => purchase.productId !== productId,
+        ),
+      }),
+
+    acknowledge: token => updatePurchase(token, {isAcknowledged: true}),
+  };
+};

@@ -1,0 +1,3 @@
+export * from './selectors';
+export {default} from './slice';
+export {buyProduct, restorePurchases, startEntitlements} from './thunks';
