@@ -1,0 +1,3 @@
+export {default as PanelRow} from './PanelRow';
+export {default as PanelSection} from './PanelSection';
+export {default as PanelSwitch} from './PanelSwitch';
