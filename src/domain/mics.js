@@ -139,8 +139,8 @@ export const resolveEngineMic = ({
     highPassQ: model.highPass.q,
     lowPassHz: model.lowPass.frequencyHz,
     lowPassQ: model.lowPass.q,
-    proximityPoleHz: shelf.poleHz,
-    proximityZeroHz: shelf.zeroHz,
+    proximityHz: shelf.poleHz,
+    proximityGainDb: getShelfGainDb(shelf, 0),
     lowCutHz: micSettings.lowCutHz,
     gainDb: model.trimDb - getShelfGainDb(shelf, VOICE_CENTER_HZ),
     driveGain:
