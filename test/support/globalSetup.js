@@ -1,1 +1,3 @@
-export default () => {};
+import {buildAddon} from '../../dev/addon/build';
+
+export default buildAddon;

@@ -1,0 +1,18 @@
+export const interleaveChannels = channels => {
+  const samples = new Float32Array(channels.length * channels[0].length);
+  channels.forEach((channel, channelIndex) => {
+    for (let frame = 0; frame < channel.length; frame++) {
+      samples[frame * channels.length + channelIndex] = channel[frame];
+    }
+  });
+  return samples;
+};
+
+export const deinterleaveChannels = (samples, channelCount) =>
+  Array.from({length: channelCount}, (_, channelIndex) => {
+    const channel = new Float32Array(samples.length / channelCount);
+    for (let frame = 0; frame < channel.length; frame++) {
+      channel[frame] = samples[frame * channelCount + channelIndex];
+    }
+    return channel;
+  });

@@ -1,0 +1,13 @@
+import once from 'lodash/once';
+import {ADDON_PATH, buildAddon} from './build';
+
+/** The values of `RouteLossReason` in engine/Engine.h. */
+export const ROUTE_LOSS_REASONS = {deviceRemoved: 0, interrupted: 1};
+
+export const MAX_BLOCK_FRAMES = 4096;
+
+/** Builds the addon if it is stale and returns {Engine}, the class in EngineWrapper.cpp. */
+export const loadAddon = once(() => {
+  buildAddon();
+  return require(ADDON_PATH);
+});

@@ -1,0 +1,79 @@
+import {deinterleaveChannels} from '../addon/channels';
+import {
+  DEFAULT_BLOCK_FRAMES,
+  OUTPUT_CHANNEL_COUNT,
+  createMonitoringCore,
+} from '../addon/offlineCore';
+
+const POLL_INTERVAL_FRAMES = 8192;
+const NS_PER_US = 1000;
+
+// Weighted by input power, because a pitch effect's delay is undefined during silence.
+const getMeanLatencyMs = levels => {
+  let weightedSum = 0;
+  let weightSum = 0;
+  for (const {inputPeakDb, chainLatencyMs} of levels) {
+    const weight = 10 ** (inputPeakDb / 10);
+    weightedSum += weight * chainLatencyMs;
+    weightSum += weight;
+  }
+  return weightSum > 0 ? weightedSum / weightSum : 0;
+};
+
+const renderOnce = async (input, output, {slots, blockFrames, ...options}) => {
+  const {engine, audio, pollEvents} = await createMonitoringCore(
+    slots,
+    options,
+  );
+  const levels = [];
+  audio.on('level', level => levels.push(level));
+  const blockNs = new Float64Array(Math.ceil(input.length / blockFrames));
+  let cpuNs = 0;
+
+  const chunkFrames =
+    Math.ceil(POLL_INTERVAL_FRAMES / blockFrames) * blockFrames;
+  for (let start = 0; start < input.length; start += chunkFrames) {
+    const end = start + chunkFrames;
+    const timing = engine.processTimed(
+      input.subarray(start, end),
+      1,
+      output.subarray(start * OUTPUT_CHANNEL_COUNT, end * OUTPUT_CHANNEL_COUNT),
+      blockFrames,
+    );
+    cpuNs += timing.cpuNs;
+    blockNs.set(timing.blockNs, start / blockFrames);
+    pollEvents();
+  }
+  engine.dispose();
+  return {cpuNs, blockNs, latencyMs: getMeanLatencyMs(levels)};
+};
+
+/**
+ * Streams mono `input` through the live path `runCount` times and resolves to
+ * {left, right, nsPerFrame, worstBlockUs, latencyMs}. Every run does the same work, so each block
+ * counts with its best time. Other options: slots, mic, bpm, sampleRateHz.
+ */
+export const renderTimed = async (
+  input,
+  {runCount = 1, blockFrames = DEFAULT_BLOCK_FRAMES, ...options},
+) => {
+  const output = new Float32Array(input.length * OUTPUT_CHANNEL_COUNT);
+  const runOptions = {blockFrames, ...options};
+  const best = await renderOnce(input, output, runOptions);
+  for (let runIndex = 1; runIndex < runCount; runIndex++) {
+    const {cpuNs, blockNs} = await renderOnce(input, output, runOptions);
+    best.cpuNs = Math.min(best.cpuNs, cpuNs);
+    best.blockNs = best.blockNs.map((ns, index) =>
+      Math.min(ns, blockNs[index]),
+    );
+  }
+  const [left, right] = deinterleaveChannels(output, OUTPUT_CHANNEL_COUNT);
+  return {
+    left,
+    right,
+    nsPerFrame: best.cpuNs / input.length,
+    worstBlockUs:
+      best.blockNs.reduce((worst, ns) => Math.max(worst, ns), 0) / NS_PER_US,
+    latencyMs: best.latencyMs,
+  };
+};
