@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {EFFECTS, getDefaultParams} from './effects';
+import {MIC_MODELS, micSettingsSchema} from './mics';
 
 export const SLOT_COUNT = 4;
 
@@ -59,6 +60,16 @@ export const slotsSchema = z
   .refine(hasUniqueEffects, 'An effect can appear only once in a chain')
   .transform(padAndIndexSlots);
 
+/** A chain is what a preset, the live path and a track each hold. */
+export const chainSchema = z.object({
+  slots: slotsSchema,
+  micModelId: z
+    .enum(MIC_MODELS.map(model => model.id))
+    .nullable()
+    .default(null),
+  micSettings: micSettingsSchema,
+});
+
 export const createEmptySlots = () => padAndIndexSlots([]);
 
 /** Returns the index of the slot other than `index` that holds `effectType`, or -1. */
@@ -73,8 +84,8 @@ export const findConflictingSlotIndex = (slots, index, effectType) =>
 const updateSlot = (slots, index, changes) =>
   slots.map(slot => (slot.index === index ? {...slot, ...changes} : slot));
 
-/** Each edit takes (slots, options) and returns the new slots. */
-export const slotEdits = {
+// Each returns the new slots.
+const SLOT_EDITS = {
   setEffect: (slots, {index, effectType}) =>
     slots[index].effectType === effectType ||
     findConflictingSlotIndex(slots, index, effectType) >= 0
@@ -104,3 +115,25 @@ export const slotEdits = {
     return padAndIndexSlots(reordered);
   },
 };
+
+// Each returns the fields that change.
+const MIC_EDITS = {
+  setMicModel: (chain, {micModelId}) => ({micModelId}),
+  setMicSetting: (chain, {name, value}) => ({
+    micSettings: {...chain.micSettings, [name]: value},
+  }),
+  setSourceMic: (chain, {sourceMicId}) => ({sourceMicId}),
+};
+
+/** `edit.type` is a key of SLOT_EDITS or MIC_EDITS, and its other fields are that edit's options. */
+export const applyChainEdit = (chain, edit) =>
+  edit.type in SLOT_EDITS
+    ? {...chain, slots: SLOT_EDITS[edit.type](chain.slots, edit)}
+    : {...chain, ...MIC_EDITS[edit.type](chain, edit)};
+
+export const isEffectLocked = (effectType, access) =>
+  effectType !== null && !access.unlockedEffectTypes.includes(effectType);
+
+export const isChainLocked = (chain, access) =>
+  chain.slots.some(slot => isEffectLocked(slot.effectType, access)) ||
+  (chain.micModelId !== null && !access.hasMicModeling);

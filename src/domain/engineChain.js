@@ -1,3 +1,4 @@
+import {resolveEngineMic} from './mics';
 import {getNoteMask} from './music';
 
 const MS_PER_MINUTE = 60000;
@@ -29,3 +30,12 @@ export const resolveEngineSlots = (slots, {bpm, unlockedEffectTypes}) =>
       ? {effectType, bypass, params: resolveParams(params, bpm)}
       : null,
   );
+
+/** Returns {slots, mic} for the core. Every path to the core uses this, so nothing locked reaches it. */
+export const resolveEngineChain = (chain, {bpm, access}) => ({
+  slots: resolveEngineSlots(chain.slots, {
+    bpm,
+    unlockedEffectTypes: access.unlockedEffectTypes,
+  }),
+  mic: access.hasMicModeling ? resolveEngineMic(chain) : null,
+});

@@ -8,12 +8,12 @@ export const KEY_NAMES = ['C', 'C♯', 'D', 'E♭', 'E', 'F', 'F♯', 'G', 'A♭
 
 // Presets store the index, so new scales go at the end.
 export const SCALES = [
-  {name: 'Chromatic', type: 'chromatic'},
-  {name: 'Major', type: 'major'},
-  {name: 'Minor', type: 'minor'},
-  {name: 'Major pent.', type: 'major pentatonic'},
-  {name: 'Minor pent.', type: 'minor pentatonic'},
-  {name: 'Blues', type: 'minor blues'},
+  {name: 'Chromatic', shortName: 'Any', type: 'chromatic'},
+  {name: 'Major', shortName: 'major', type: 'major'},
+  {name: 'Minor', shortName: 'minor', type: 'minor'},
+  {name: 'Major pent.', shortName: 'maj 5', type: 'major pentatonic'},
+  {name: 'Minor pent.', shortName: 'min 5', type: 'minor pentatonic'},
+  {name: 'Blues', shortName: 'blues', type: 'minor blues'},
 ];
 
 export const CHROMATIC_SCALE_INDEX = 0;
@@ -26,10 +26,12 @@ export const getNoteMask = ({key, scale}) =>
     0,
   );
 
-export const formatKey = ({key, scale}) =>
-  scale === CHROMATIC_SCALE_INDEX
-    ? SCALES[scale].name
-    : `${KEY_NAMES[key]} ${SCALES[scale].name.toLowerCase()}`;
+export const formatKey = ({key, scale}, {isShort = false} = {}) => {
+  const scaleName = SCALES[scale][isShort ? 'shortName' : 'name'];
+  return scale === CHROMATIC_SCALE_INDEX
+    ? scaleName
+    : `${KEY_NAMES[key]} ${scaleName.toLowerCase()}`;
+};
 
 export const convertHzToMidi = Midi.freqToMidi;
 
@@ -37,6 +39,11 @@ export const describeMidiNote = midiNote => ({
   name: KEY_NAMES[midiNote % SEMITONES_PER_OCTAVE],
   octave: Math.floor(midiNote / SEMITONES_PER_OCTAVE) - 1,
 });
+
+export const formatMidiNote = midiNote => {
+  const {name, octave} = describeMidiNote(midiNote);
+  return `${name}${octave}`;
+};
 
 /** Returns the nearest note to `pitchHz` and the offset from it in cents. */
 export const describePitch = pitchHz => {

@@ -1,0 +1,14 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    rowGap: spacing.lg,
+  },
+  knob: {width: '33%', alignItems: 'center'},
+  target: {alignItems: 'center'},
+  disabled: {opacity: 0.4},
+});

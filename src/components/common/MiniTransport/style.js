@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  bar: {
+    flexGrow: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    gap: 0,
+    padding: 0,
+    marginBottom: spacing.sm,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+  },
+  text: {flex: 1},
+});

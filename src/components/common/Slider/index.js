@@ -1,0 +1,52 @@
+import NativeSlider from '@react-native-community/slider';
+import {View} from 'react-native';
+import {colors} from '../../../constants/theme';
+import {formatValue, snapToStep} from '../../../domain/parameters';
+import {createAdjustableProps} from '../core/accessibility';
+import Text from '../core/Text';
+import Row from '../Row';
+import styles from './style';
+
+/** A one-line linear slider with its name and value. It takes the same props as Knob. */
+const Slider = ({
+  definition,
+  value,
+  onChange,
+  label = definition.label,
+  valueText = formatValue(definition, value),
+  disabled,
+}) => (
+  <Row
+    {...createAdjustableProps({
+      definition,
+      label,
+      value,
+      valueText,
+      onChange,
+      disabled,
+    })}>
+    <Text variant="caption" style={styles.label}>
+      {definition.label}
+    </Text>
+    <View aria-hidden style={styles.track}>
+      <NativeSlider
+        minimumValue={definition.min}
+        maximumValue={definition.max}
+        step={definition.step}
+        value={value}
+        disabled={disabled}
+        onValueChange={nextValue => onChange(snapToStep(definition, nextValue))}
+        minimumTrackTintColor={colors.accentLight}
+        maximumTrackTintColor={colors.controlBorder}
+        thumbTintColor={colors.heading}
+        tapToSeek
+        style={styles.slider}
+      />
+    </View>
+    <Text variant="smallLabel" style={styles.value}>
+      {valueText}
+    </Text>
+  </Row>
+);
+
+export default Slider;

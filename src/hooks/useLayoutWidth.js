@@ -1,0 +1,9 @@
+import {useState} from 'react';
+
+/** Returns [width, onLayout]. The width is 0 until the first layout. */
+const useLayoutWidth = () => {
+  const [width, setWidth] = useState(0);
+  return [width, event => setWidth(event.nativeEvent.layout.width)];
+};
+
+export default useLayoutWidth;

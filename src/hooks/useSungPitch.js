@@ -1,0 +1,26 @@
+import {useState} from 'react';
+import {describePitch} from '../domain/music';
+import useAudioEvent from './useAudioEvent';
+
+// About 0.3 s of level events, so that a consonant does not blank the note.
+const HOLD_EVENT_COUNT = 9;
+
+const SILENT_READING = {pitch: null, holdCount: 0};
+
+const updateReading = ({pitch, holdCount}, pitchHz) => {
+  if (pitchHz > 0) {
+    return {pitch: describePitch(pitchHz), holdCount: HOLD_EVENT_COUNT};
+  }
+  return holdCount > 0 ? {pitch, holdCount: holdCount - 1} : SILENT_READING;
+};
+
+/** Returns describePitch of the note being sung, or null. For leaf components only. */
+const useSungPitch = () => {
+  const [reading, setReading] = useState(SILENT_READING);
+  useAudioEvent('level', ({pitchHz}) =>
+    setReading(previous => updateReading(previous, pitchHz)),
+  );
+  return reading.pitch;
+};
+
+export default useSungPitch;
