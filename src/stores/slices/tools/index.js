@@ -1,0 +1,5 @@
+import {z} from 'zod';
+
+export const storedToolsSchema = z.object({});
+
+export default (state = {}) => state;

@@ -1,0 +1,1 @@
+export const selectTempoBpm = state => state.settings.metronomeBpm;
