@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {
+  convertValueToPosition,
+  formatValue,
+  snapToStep,
+} from '../../../../domain/parameters';
+import useAudioEvent from '../../../../hooks/useAudioEvent';
+import {Row, SegmentMeter, Text} from '../../../common';
+import {createRangeProps} from '../../../common/core/accessibility';
+import styles from './style';
+
+/** Shows one `field` of a slot's meter. `definition` is as in domain/parameters. */
+const SlotMeter = ({slot, field, definition}) => {
+  const [value, setValue] = useState(definition.min);
+  useAudioEvent('level', ({slotMeters}) =>
+    setValue(snapToStep(definition, slotMeters[slot.index][field])),
+  );
+  const valueText = formatValue(definition, value);
+
+  return (
+    <View
+      role="progressbar"
+      {...createRangeProps({definition, value, valueText})}
+      style={styles.meter}>
+      <Row isSpread>
+        <Text variant="caption">{definition.label}</Text>
+        <Text variant="label">{valueText}</Text>
+      </Row>
+      <SegmentMeter fraction={convertValueToPosition(definition, value)} />
+    </View>
+  );
+};
+
+export default SlotMeter;

@@ -1,0 +1,20 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {selectSoundCheckState} from '../../../../stores/slices/live/selectors';
+import {setSoundCheck} from '../../../../stores/slices/live/thunks';
+import {MiniTransport} from '../../../common';
+
+const SoundCheckTransport = ({onOpen}) => {
+  const dispatch = useDispatch();
+  const state = useSelector(selectSoundCheckState);
+  return state === 'off' ? null : (
+    <MiniTransport
+      icon="replay"
+      title="Sound check"
+      stopLabel="Stop sound check"
+      onOpen={onOpen}
+      onStop={() => dispatch(setSoundCheck('off'))}
+    />
+  );
+};
+
+export default SoundCheckTransport;

@@ -1,0 +1,50 @@
+import {memo} from 'react';
+import {useSelector} from 'react-redux';
+import {isChainLocked} from '../../../../domain/chain';
+import {FAVORITE_SLOTS, listEffectNames} from '../../../../domain/presets';
+import {selectAccess} from '../../../../stores/slices/entitlements';
+import {selectFavoriteIds} from '../../../../stores/slices/presets/selectors';
+import {IconButton, ListRow, Row, Text} from '../../../common';
+import styles from './style';
+
+const PresetRow = ({preset, isCurrent, onLoad, onOpenActions}) => {
+  const isLocked = isChainLocked(preset.chain, useSelector(selectAccess));
+  const favoriteIds = useSelector(selectFavoriteIds);
+  const favoriteSlots = FAVORITE_SLOTS.filter(
+    (slot, index) => favoriteIds[index] === preset.id,
+  );
+
+  return (
+    <ListRow
+      title={preset.name}
+      subtitle={listEffectNames(preset.chain).join(' · ') || 'No effects'}
+      label={[
+        `Load ${preset.name}`,
+        isCurrent && 'current',
+        isLocked && 'partly locked',
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      isSelected={isCurrent}
+      trailingIcon={isLocked && 'lock'}
+      onPress={() => onLoad(preset)}
+      trailing={
+        <Row style={styles.trailing}>
+          {favoriteSlots.length > 0 && (
+            <Text variant="smallLabel" color="accentLight">
+              ★ {favoriteSlots.join(', ')}
+            </Text>
+          )}
+          <IconButton
+            icon="dots-vertical"
+            label={`Actions for ${preset.name}`}
+            color="textMuted"
+            onPress={() => onOpenActions(preset)}
+          />
+        </Row>
+      }
+    />
+  );
+};
+
+export default memo(PresetRow);

@@ -1,0 +1,36 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {DarkTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ROUTE_NAMES} from '../constants/routeNames';
+import {colors} from '../constants/theme';
+import {STACK_ROUTES} from './config/routes';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.background,
+    primary: colors.accent,
+  },
+};
+
+// iOS 26 goes back on a swipe from anywhere by default, which would take drags from the controls.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
+const RootNavigator = () => (
+  <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
+    <BottomSheetModalProvider>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name={ROUTE_NAMES.tabs} component={TabNavigator} />
+        {STACK_ROUTES.map(({name, component}) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </BottomSheetModalProvider>
+  </NavigationContainer>
+);
+
+export default RootNavigator;

@@ -1,0 +1,35 @@
+import {StatusView} from '../../components/common';
+
+const DESCRIPTIONS_BY_CODE = {
+  databaseTooNew: {
+    title: 'Update Emberlark',
+    message:
+      'Your presets and projects were saved by a newer version. They are untouched, and will open after you update.',
+  },
+  databaseUnreadable: {
+    title: 'Your library could not be opened',
+    message:
+      'Nothing has been deleted or replaced. Check that the phone has free space, restart it and try again.',
+  },
+};
+
+const DEFAULT_DESCRIPTION = {
+  title: 'Something went wrong',
+  message: 'Your presets and recordings are safe.',
+};
+
+const FailureScreen = ({error, resetErrorBoundary}) => {
+  const {title, message} =
+    DESCRIPTIONS_BY_CODE[error.code] ?? DEFAULT_DESCRIPTION;
+  return (
+    <StatusView
+      icon="alert-circle-outline"
+      title={title}
+      message={`${message}\n\n${error.message}`}
+      actionTitle="Try again"
+      onAction={() => resetErrorBoundary()}
+    />
+  );
+};
+
+export default FailureScreen;
