@@ -65,7 +65,6 @@ const runNodeGyp = (...args) => {
     [require.resolve('node-gyp/bin/node-gyp.js'), '--loglevel=error', ...args],
     {
       cwd: __dirname,
-      env: {...process.env, MAKEFLAGS: '--silent'},
       stdio: ['ignore', STDERR_DESCRIPTOR, STDERR_DESCRIPTOR],
     },
   );

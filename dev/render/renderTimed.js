@@ -27,6 +27,9 @@ const renderOnce = async (input, output, {slots, blockFrames, ...options}) => {
   );
   const levels = [];
   audio.on('level', level => levels.push(level));
+  audio.on('error', ({detail}) => {
+    throw new Error(detail);
+  });
   const blockNs = new Float64Array(Math.ceil(input.length / blockFrames));
   let cpuNs = 0;
 

@@ -1,20 +1,70 @@
 import fs from 'node:fs';
 import {WaveFile} from 'wavefile';
+import {interleaveChannels} from '../addon/channels';
 
-const FLOAT_BIT_DEPTH = '32f';
+const FORMAT_TAGS = {pcm: 1, float: 3, aLaw: 6, muLaw: 7, extensible: 0xfffe};
+
+// wavefile's own conversion takes extensible float for integers and scales the two signs unequally.
+const createSampleReader = ({container, fmt, data}, formatTag) => {
+  const bytes = Buffer.from(data.samples);
+  const byteOrder = container === 'RIFX' ? 'BE' : 'LE';
+  const byteCount = fmt.blockAlign / fmt.numChannels;
+  const fullScale = 2 ** (8 * byteCount - 1);
+  if (formatTag === FORMAT_TAGS.float) {
+    const method = `read${byteCount === 8 ? 'Double' : 'Float'}${byteOrder}`;
+    return index => bytes[method](index * byteCount);
+  }
+  if (byteCount === 1) {
+    return index => bytes[index] / fullScale - 1;
+  }
+  const method = `readInt${byteOrder}`;
+  return index => bytes[method](index * byteCount, byteCount) / fullScale;
+};
+
+const decodeWav = bytes => {
+  const wav = new WaveFile(bytes);
+  const {audioFormat, subformat} = wav.fmt;
+  const formatTag =
+    audioFormat === FORMAT_TAGS.extensible ? subformat[0] : audioFormat;
+  if (formatTag === FORMAT_TAGS.aLaw) {
+    wav.fromALaw();
+  } else if (formatTag === FORMAT_TAGS.muLaw) {
+    wav.fromMuLaw();
+  } else if (formatTag !== FORMAT_TAGS.pcm && formatTag !== FORMAT_TAGS.float) {
+    throw new Error(
+      `format tag ${formatTag} is not PCM, float, A-law or µ-law`,
+    );
+  }
+
+  const {numChannels, blockAlign, sampleRate} = wav.fmt;
+  const frameCount = Math.floor(wav.data.samples.length / blockAlign);
+  const readSample = createSampleReader(wav, formatTag);
+  return {
+    channels: Array.from({length: numChannels}, (_, channelIndex) =>
+      new Float32Array(frameCount).map((_, frame) =>
+        readSample(frame * numChannels + channelIndex),
+      ),
+    ),
+    sampleRateHz: sampleRate,
+  };
+};
 
 /** Returns {channels, sampleRateHz}, with one Float32Array per channel. */
 export const readWavFile = filePath => {
-  const wav = new WaveFile(fs.readFileSync(filePath));
-  wav.toBitDepth(FLOAT_BIT_DEPTH);
-  return {
-    channels: [wav.getSamples(false, Float32Array)].flat(),
-    sampleRateHz: wav.fmt.sampleRate,
-  };
+  try {
+    return decodeWav(fs.readFileSync(filePath));
+  } catch (error) {
+    throw new Error(`Cannot read ${filePath} as WAV: ${error.message}`);
+  }
 };
 
 export const writeWavFile = (filePath, {channels, sampleRateHz}) => {
   const wav = new WaveFile();
-  wav.fromScratch(channels.length, sampleRateHz, FLOAT_BIT_DEPTH, channels);
+  wav.fromScratch(
+    channels.length,
+    sampleRateHz,
+    '32f',
+    interleaveChannels(channels),
+  );
   fs.writeFileSync(filePath, wav.toBuffer());
 };
