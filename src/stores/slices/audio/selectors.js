@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import {getDefaultSourceMicId} from '../../../domain/mics';
 import {
   getRouteKey,
@@ -5,6 +6,9 @@ import {
   isBluetoothRoute,
   isSpeakerRoute,
 } from '../../../domain/route';
+
+// The most that the core accepts.
+const MAX_RECORDING_OFFSET_MS = 2000;
 
 export const selectRoute = state => state.audio.route;
 
@@ -33,7 +37,11 @@ export const selectManualOffsetMs = state =>
   state.settings.recordingOffsetsMs[getRouteKey(selectRoute(state))] ?? 0;
 
 export const selectRecordingOffsetMs = state =>
-  selectRouteLatencyMs(state) + selectManualOffsetMs(state);
+  clamp(
+    selectRouteLatencyMs(state) + selectManualOffsetMs(state),
+    0,
+    MAX_RECORDING_OFFSET_MS,
+  );
 
 export const selectSourceMicId = state => {
   const input = selectRoute(state)?.input;
