@@ -1,28 +1,41 @@
-import {parseArgs} from 'node:util';
+import mapValues from 'lodash/mapValues';
+import round from 'lodash/round';
+import {USAGE, listCatalog, parseOptions} from './options';
 import {renderTimed} from './renderTimed';
 import {readWavFile, writeWavFile} from './wavFile';
 
-const main = async () => {
-  const {values, positionals} = parseArgs({
-    allowPositionals: true,
-    options: {
-      chain: {type: 'string', default: '[]'},
-      block: {type: 'string', default: '128'},
-      runs: {type: 'string', default: '1'},
-    },
-  });
-  const {channels, sampleRateHz} = readWavFile(positionals[0]);
-  const {left, right, ...figures} = await renderTimed(channels[0], {
+const renderFile = async ([inputPath, outputPath], options) => {
+  // The live path reads one channel of its input.
+  const {
+    channels: [input],
     sampleRateHz,
-    slots: JSON.parse(values.chain),
-    blockFrames: Number(values.block),
-    runCount: Number(values.runs),
+  } = readWavFile(inputPath);
+  if (!input?.length) {
+    throw new Error(`${inputPath} holds no audio frames`);
+  }
+  const {left, right, ...figures} = await renderTimed(input, {
+    ...options,
+    sampleRateHz,
   });
-  writeWavFile(positionals[1], {channels: [left, right], sampleRateHz});
-  console.log(JSON.stringify(figures));
+  writeWavFile(outputPath, {channels: [left, right], sampleRateHz});
+  return mapValues(figures, figure => round(figure, 3));
 };
 
-main().catch(error => {
-  console.error(error.message);
+const runCommand = async args => {
+  const {isList, isHelp, filePaths, ...options} = parseOptions(args);
+  if (isHelp) {
+    return USAGE;
+  }
+  if (isList) {
+    return JSON.stringify(listCatalog());
+  }
+  if (filePaths.length !== 2) {
+    throw new Error(USAGE);
+  }
+  return JSON.stringify(await renderFile(filePaths, options));
+};
+
+runCommand(process.argv.slice(2)).then(console.log, error => {
+  console.error(error.message.replaceAll('\n', ' '));
   process.exitCode = 1;
 });
