@@ -1,0 +1,3 @@
+<resources>
+  <color name="ember">#FC6C14</color>
+</resources>
