@@ -27,7 +27,7 @@ export const MIC_FAMILIES = [
 ];
 
 /** `gradientWeight` is b in the polar equation (1 - b) + b cos θ. */
-export const MIC_PATTERNS = {
+const MIC_PATTERNS = {
   omni: {name: 'omni', gradientWeight: 0},
   wideCardioid: {name: 'wide cardioid', gradientWeight: 0.3},
   cardioid: {name: 'cardioid', gradientWeight: 0.5},
@@ -38,9 +38,9 @@ export const MIC_PATTERNS = {
 
 // A tube bends the voice band asymmetrically. A transformer saturates the lows symmetrically.
 const DRIVE_CIRCUITS = {
-  tube: {maxGain: 5, asymmetry: 0.35, cutoffHz: 3500},
+  tube: {maxGain: 5, asymmetry: 0.35, cutoffHz: 3000},
   overdrivenTube: {maxGain: 12, asymmetry: 0.5, cutoffHz: 2500},
-  transformer: {maxGain: 7, asymmetry: 0, cutoffHz: 500},
+  transformer: {maxGain: 9, asymmetry: 0, cutoffHz: 650},
 };
 
 export const MIC_SETTING_DEFINITIONS = {
@@ -89,6 +89,9 @@ const SOURCE_MIC_IDS_BY_DEVICE_KIND = {builtIn: 'builtIn', wired: 'headset'};
 
 export const getDefaultSourceMicId = deviceKind =>
   SOURCE_MIC_IDS_BY_DEVICE_KIND[deviceKind] ?? 'neutral';
+
+export const describeMicType = model =>
+  `${model.type} · ${MIC_PATTERNS[model.pattern].name}`;
 
 export const hasProximityEffect = model => model.pattern !== 'omni';
 

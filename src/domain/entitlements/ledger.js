@@ -9,7 +9,10 @@ export const MISSING_GRACE_MS = 3 * MS_PER_DAY;
 /** An Ask to Buy request lapses after this long. StoreKit reports neither that nor a refusal. */
 export const APPROVAL_TIMEOUT_MS = MS_PER_DAY;
 
-const SHARED_ROW_KEY = {productId: PRODUCT_IDS.micModeling, source: 'shared'};
+export const SHARED_ROW_KEY = {
+  productId: PRODUCT_IDS.micModeling,
+  source: 'shared',
+};
 
 const ROW_KEYS_BY_STORE_PRODUCT_ID = {
   ...Object.fromEntries(
@@ -146,10 +149,7 @@ const applyPendingPurchases = (ledger, report) => {
   };
 };
 
-/**
- * Returns the ledger after a report of the purchases service, with `receivedAt` added as an ISO
- * string. The rules are listed in docs/unlocks.md.
- */
+/** Returns the ledger after a report of the purchases service. docs/unlocks.md lists the rules. */
 export const applyReport = (ledger, report) =>
   report.kind === 'record'
     ? applyRecordReport(ledger, report)

@@ -5,10 +5,11 @@ import {
   getUnlockKind,
   listUnlockedProductIds,
 } from '../../../domain/entitlements/access';
+import {findRow, SHARED_ROW_KEY} from '../../../domain/entitlements/ledger';
 
 export const selectEntitlementRows = state => state.entitlements.ledger.rows;
 
-export const selectUnlockedProductIds = createSelector(
+const selectUnlockedProductIds = createSelector(
   [selectEntitlementRows],
   listUnlockedProductIds,
   {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: isEqual}},
@@ -35,6 +36,9 @@ export const selectProductStatus = (state, productId) => {
 /** The result of the last read of the mic app's record, or null before the first. */
 export const selectRecordStatus = state =>
   state.entitlements.ledger.recordStatus;
+
+export const selectSharedVerifiedAt = state =>
+  findRow(selectEntitlementRows(state), SHARED_ROW_KEY)?.verifiedAt;
 
 export const selectBuyingProductId = state =>
   state.entitlements.buyingProductId;

@@ -5,6 +5,7 @@ import {
   saveEntitlements,
 } from '../../../services/database/entitlementRepository';
 import {noticeShown} from '../../actions';
+import {addCleanup} from '../../lifecycle';
 import {
   createAccessChangeNotice,
   createPurchaseErrorNotice,
@@ -80,12 +81,16 @@ export const startEntitlements =
   () =>
   async (dispatch, getState, {appState, database, purchases}) => {
     dispatch(cacheLoaded(await loadEntitlements(database)));
-    purchases.onEntitlementChange(report => dispatch(handleReport(report)));
-    appState.subscribe(isForeground => {
-      if (isForeground) {
-        checkQuietly(purchases);
-      }
-    });
+    dispatch(
+      addCleanup(
+        purchases.onEntitlementChange(report => dispatch(handleReport(report))),
+        appState.subscribe(isForeground => {
+          if (isForeground) {
+            checkQuietly(purchases);
+          }
+        }),
+      ),
+    );
     checkQuietly(purchases);
   };
 
