@@ -14,21 +14,29 @@
       '-Wunused-parameter',
     ],
   },
+  'target_defaults': {
+    'include_dirs': ['../../modules/audio-engine/cpp'],
+    'cflags_cc!': ['-std=gnu++17', '-fno-exceptions', '-fno-rtti'],
+    'cflags_cc': ['<@(core_flags)'],
+    'xcode_settings': {'OTHER_CPLUSPLUSFLAGS': ['<@(core_flags)']},
+    # Evaluated after Node's own defaults, which target an older macOS.
+    'target_conditions': [
+      ['OS=="mac"', {'xcode_settings': {'MACOSX_DEPLOYMENT_TARGET': '12.0'}}],
+    ],
+  },
   'targets': [
     {
-      'target_name': 'emberlark',
-      # build.js lists every .cpp file of the core and of this directory.
+      'target_name': 'core',
+      'type': 'static_library',
+      # build.js lists every .cpp file of the core.
       'sources': ['<!@(cat build/sources.txt)'],
-      'include_dirs': [
-        '../../modules/audio-engine/cpp',
-        '../../node_modules/node-addon-api',
-      ],
+    },
+    {
+      'target_name': 'emberlark',
+      'dependencies': ['core'],
+      'sources': ['EngineWrapper.cpp'],
+      'include_dirs': ['../../node_modules/node-addon-api'],
       'defines': ['NAPI_CPP_EXCEPTIONS'],
-      'cflags_cc': ['<@(core_flags)'],
-      'xcode_settings': {
-        'MACOSX_DEPLOYMENT_TARGET': '12.0',
-        'OTHER_CPLUSPLUSFLAGS': ['<@(core_flags)'],
-      },
     },
   ],
 }

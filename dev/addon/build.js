@@ -6,20 +6,23 @@ import path from 'node:path';
 import {runWithProcessLock} from './processLock';
 
 const BUILD_DIRECTORY = path.join(__dirname, 'build');
-const CORE_DIRECTORY = '../../modules/audio-engine/cpp';
 const STDERR_DESCRIPTOR = 2;
+
+export const CORE_DIRECTORY = path.resolve(
+  __dirname,
+  '../../modules/audio-engine/cpp',
+);
+export const CORE_LIBRARY_PATH = path.join(BUILD_DIRECTORY, 'Release/core.a');
 
 export const ADDON_PATH = path.join(BUILD_DIRECTORY, 'Release/emberlark.node');
 
 // Paths are relative to this directory, as binding.gyp needs them.
-const listSourcePaths = () => [
-  'EngineWrapper.cpp',
-  ...fs
-    .readdirSync(path.join(__dirname, CORE_DIRECTORY), {recursive: true})
+const listCorePaths = () =>
+  fs
+    .readdirSync(CORE_DIRECTORY, {recursive: true})
     .filter(name => /\.(cpp|h)$/.test(name) && !name.includes('CMakeFiles'))
-    .map(name => path.join(CORE_DIRECTORY, name))
-    .sort(),
-];
+    .map(name => path.relative(__dirname, path.join(CORE_DIRECTORY, name)))
+    .sort();
 
 const hashFiles = filePaths =>
   filePaths
@@ -100,8 +103,12 @@ const compileSources = sourcePaths => {
 
 /** Compiles the sources that changed since the last build. Processes may call it concurrently. */
 export const buildAddon = () => {
-  const sourcePaths = listSourcePaths();
-  const stamp = createStamp('build', ['binding.gyp', ...sourcePaths]);
+  const sourcePaths = listCorePaths();
+  const stamp = createStamp('build', [
+    'binding.gyp',
+    'EngineWrapper.cpp',
+    ...sourcePaths,
+  ]);
   if (stamp.isStale()) {
     fs.mkdirSync(BUILD_DIRECTORY, {recursive: true});
     runWithProcessLock(path.join(BUILD_DIRECTORY, 'lock'), () =>

@@ -4,6 +4,9 @@ import {interleaveChannels} from '../addon/channels';
 
 const FORMAT_TAGS = {pcm: 1, float: 3, aLaw: 6, muLaw: 7, extensible: 0xfffe};
 
+// A float format chunk ends with a size field, which wavefile omits by default.
+const FLOAT_FORMAT_CHUNK_BYTES = 18;
+
 // wavefile's own conversion takes extensible float for integers and scales the two signs unequally.
 const createSampleReader = ({container, fmt, data}, formatTag) => {
   const bytes = Buffer.from(data.samples);
@@ -66,5 +69,6 @@ export const writeWavFile = (filePath, {channels, sampleRateHz}) => {
     '32f',
     interleaveChannels(channels),
   );
+  wav.fmt.chunkSize = FLOAT_FORMAT_CHUNK_BYTES;
   fs.writeFileSync(filePath, wav.toBuffer());
 };
