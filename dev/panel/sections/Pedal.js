@@ -1,0 +1,111 @@
+import {View} from 'react-native';
+import {Chip, Slider} from '../../../src/components/common';
+import {panelSettings, useValues} from '../../browser/state';
+import styles from '../style';
+import NumberSetting from './NumberSetting';
+
+const NOTE_OFF = 0x80;
+const NOTE_ON = 0x90;
+const CONTROL_CHANGE = 0xb0;
+const PROGRAM_CHANGE = 0xc0;
+const MAX_VALUE = 127;
+
+const EXPRESSION = {label: 'Expression', min: 0, max: MAX_VALUE, step: 1};
+
+const PedalSwitch = ({title, numberName, numberLabel, ...props}) => (
+  <View style={styles.pedalCell}>
+    <Chip title={title} label={`${title} switch`} delayPressIn={0} {...props} />
+    <NumberSetting
+      name={numberName}
+      label={numberLabel}
+      aria-label={`${title} number`}
+    />
+  </View>
+);
+
+const Pedal = ({sendBytes}) => {
+  const settings = useValues(panelSettings);
+  const sendMessage = (status, ...data) =>
+    sendBytes([status + settings.pedalChannel - 1, ...data]);
+
+  const toggleLatch = () => {
+    const isLatched = !settings.isLatched;
+    panelSettings.setValues({isLatched});
+    sendMessage(
+      CONTROL_CHANGE,
+      settings.latchingNumber,
+      isLatched ? MAX_VALUE : 0,
+    );
+  };
+
+  const moveExpression = expressionValue => {
+    panelSettings.setValues({expressionValue});
+    sendMessage(CONTROL_CHANGE, settings.expressionNumber, expressionValue);
+  };
+
+  return (
+    <>
+      <View style={styles.pedalGrid}>
+        <PedalSwitch
+          title="Momentary"
+          numberName="momentaryNumber"
+          numberLabel="CC"
+          onPressIn={() =>
+            sendMessage(CONTROL_CHANGE, settings.momentaryNumber, MAX_VALUE)
+          }
+          onPressOut={() =>
+            sendMessage(CONTROL_CHANGE, settings.momentaryNumber, 0)
+          }
+        />
+        <PedalSwitch
+          title="Latching"
+          numberName="latchingNumber"
+          numberLabel="CC"
+          isSelected={settings.isLatched}
+          onPress={toggleLatch}
+        />
+        <PedalSwitch
+          title="127 only"
+          numberName="triggerNumber"
+          numberLabel="CC"
+          onPress={() =>
+            sendMessage(CONTROL_CHANGE, settings.triggerNumber, MAX_VALUE)
+          }
+        />
+        <PedalSwitch
+          title="Note"
+          numberName="noteNumber"
+          numberLabel="Number"
+          onPressIn={() => sendMessage(NOTE_ON, settings.noteNumber, MAX_VALUE)}
+          onPressOut={() => sendMessage(NOTE_OFF, settings.noteNumber, 0)}
+        />
+        <PedalSwitch
+          title="Program"
+          numberName="programNumber"
+          numberLabel="Number"
+          onPress={() => sendMessage(PROGRAM_CHANGE, settings.programNumber)}
+        />
+      </View>
+      <Slider
+        definition={EXPRESSION}
+        value={settings.expressionValue}
+        onChange={moveExpression}
+      />
+      <View style={styles.pedalGrid}>
+        <View style={styles.pedalCell}>
+          <NumberSetting name="expressionNumber" label="Expression CC" />
+        </View>
+        <View style={styles.pedalCell}>
+          <NumberSetting
+            name="pedalChannel"
+            label="Pedal channel"
+            min={1}
+            max={16}
+          />
+        </View>
+      </View>
+    </>
+  );
+};
+
+export default Pedal;
