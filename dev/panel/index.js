@@ -1,6 +1,7 @@
 import {ScrollView, View} from 'react-native';
 import {IconButton, InlineNotice, Row, Text} from '../../src/components/common';
 import {pageStatus, useValues} from '../browser/state';
+import StorePanel from '../store/StorePanel';
 import DevicesSection from './sections/DevicesSection';
 import InputSection from './sections/InputSection';
 import MidiSection from './sections/MidiSection';
@@ -50,6 +51,7 @@ const DevPanel = ({sendPedalBytes, storeControls}) => {
             <InputSection />
             <DevicesSection />
             <PhoneSection />
+            <StorePanel controls={storeControls} />
             <MidiSection sendPedalBytes={sendPedalBytes} />
           </div>
         </ScrollView>
