@@ -111,6 +111,9 @@ export const startFrontServer = async ({port, dataDirectory, getMetroUrl}) => {
   }
   return {
     url: `http://127.0.0.1:${server.address().port}`,
-    closeSessions: sessions.closeAll,
+    close: () => {
+      server.close().closeAllConnections();
+      return sessions.closeAll();
+    },
   };
 };

@@ -38,9 +38,7 @@ const runDevServer = async () => {
     getMetroUrl,
   });
   ['SIGINT', 'SIGTERM'].forEach(signal =>
-    process.once(signal, () =>
-      server.closeSessions().finally(() => process.exit()),
-    ),
+    process.once(signal, () => server.close().finally(() => process.exit())),
   );
 
   loadAddon();

@@ -1,4 +1,5 @@
 import xor from 'lodash/xor';
+import {createSerialQueue} from '../../src/utils/createSerialQueue';
 import {createCodedError} from '../../src/utils/errors';
 import {ROUTE_LOSS_REASONS} from '../addon';
 import {listDevices, selectDevices} from './devices';
@@ -7,6 +8,7 @@ import {createStream} from './stream';
 /** Simulates a phone's audio session: its devices, route changes and interruptions. */
 export const createRouting = ({engine, soundCard, emit}) => {
   const stream = createStream(engine, soundCard);
+  const enqueue = createSerialQueue();
   const focus = {
     isCallActive: false,
     isOtherAppPlaying: false,
@@ -15,15 +17,11 @@ export const createRouting = ({engine, soundCard, emit}) => {
   let isInterrupted = false;
   let accessoryIds = [];
   let streamOptions = null;
-  let lastOperation = Promise.resolve();
 
   const serializeCalls =
     operation =>
-    (...args) => {
-      const result = lastOperation.then(() => operation(...args));
-      lastOperation = Promise.allSettled([result]);
-      return result;
-    };
+    (...args) =>
+      enqueue(() => operation(...args));
 
   const openStream = () =>
     stream.open({

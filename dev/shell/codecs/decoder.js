@@ -3,24 +3,42 @@ import {createCodedError} from '../../../src/utils/errors';
 import {interleaveChannels} from '../../addon/channels';
 import {inspectFile} from './inspection';
 
-const CHUNK_FRAMES = 2048;
+const READ_BYTES = 2 ** 18;
+// On every read the MP4 decoder copies all earlier ones, until it finds the index at the end.
+const MP4_READ_BYTES = 2 ** 24;
+const CHUNK_FRAMES = 32768;
+// ALAC stores 5.1 as C L R Ls Rs LFE, and the core expects L R C LFE Ls Rs.
+const ALAC_SURROUND_INDEXES = [1, 2, 0, 5, 3, 4];
 
 export const probeFile = async ({uri}) => {
   const {durationSec} = await inspectFile(uri);
   return {durationSec};
 };
 
-async function* decodeChunks({content, format, channelCount}) {
+async function* readContent(content, format) {
+  const readSize = format === 'm4a' ? MP4_READ_BYTES : READ_BYTES;
+  for (let start = 0; start < content.size; start += readSize) {
+    yield await content.slice(start, start + readSize).arrayBuffer();
+  }
+}
+
+const arrangeChannels = (channels, {codec, channelCount}) => {
+  if (codec === 'ALAC' && channels.length === ALAC_SURROUND_INDEXES.length) {
+    return ALAC_SURROUND_INDEXES.map(index => channels[index]);
+  }
+  // The lossy decoders report stereo as mono until the two channels first differ.
+  return channelCount === 2 && channels.length === 1
+    ? [channels[0], channels[0]]
+    : channels;
+};
+
+async function* decodeChunks({content, format, ...header}) {
   try {
     for await (const {channelData, sampleRate} of decodeChunked(
-      content.stream(),
+      readContent(content, format),
       format,
     )) {
-      // The lossy decoders report stereo as mono until the two channels first differ.
-      const channels =
-        channelCount === 2 && channelData.length === 1
-          ? [channelData[0], channelData[0]]
-          : channelData;
+      const channels = arrangeChannels(channelData, header);
       for (let start = 0; start < channels[0].length; start += CHUNK_FRAMES) {
         yield {
           samples: interleaveChannels(
@@ -50,7 +68,10 @@ export const decodeFile = async ({uri}, writeFrames) => {
       chunk.samples.length / chunk.channelCount / chunk.sampleRateHz;
   }
   // FLAC declares an exact length and no size, so only decoding shows that it is cut off.
-  if (file.format === 'flac' && decodedSec < file.durationSec - 0.001) {
+  if (
+    file.format === 'flac' &&
+    (decodedSec === 0 || decodedSec < file.durationSec - 0.001)
+  ) {
     throw createCodedError(
       'fileTruncated',
       `Decoded ${decodedSec} s of ${file.durationSec} s.`,

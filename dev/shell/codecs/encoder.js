@@ -10,12 +10,11 @@ import {
 import {createCodedError} from '../../../src/utils/errors';
 
 const BITS_PER_SECOND = 256000;
-const CHUNK_FRAMES = 1024;
 
 registerAacEncoder();
 
 /**
- * Encodes the interleaved stereo from `readFrames(maxFrameCount)` until that returns no samples.
+ * Encodes the interleaved stereo from `readFrames()` until that returns no samples.
  * If it returns null, the job has failed or been cancelled and no file is written.
  */
 export const encodeM4a = async ({filePath, sampleRateHz}, readFrames) => {
@@ -32,7 +31,7 @@ export const encodeM4a = async ({filePath, sampleRateHz}, readFrames) => {
     await output.start();
 
     let frameCount = 0;
-    let data = await readFrames(CHUNK_FRAMES);
+    let data = await readFrames();
     while (data?.length > 0) {
       const sample = new AudioSample({
         data,
@@ -44,7 +43,7 @@ export const encodeM4a = async ({filePath, sampleRateHz}, readFrames) => {
       frameCount += sample.numberOfFrames;
       await source.add(sample);
       sample.close();
-      data = await readFrames(CHUNK_FRAMES);
+      data = await readFrames();
     }
 
     if (data === null) {

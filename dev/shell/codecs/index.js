@@ -2,6 +2,7 @@ import path from 'node:path';
 import {Worker} from 'node:worker_threads';
 import once from 'lodash/once';
 import {createCodedError} from '../../../src/utils/errors';
+import {readExportChunk, writeImportChunk} from './jobChunks';
 
 /** The shell's file functions. Each call runs in its own worker thread, off the audio path. */
 export const createCodecs = (engine, musicDirectory) => {
@@ -18,7 +19,10 @@ export const createCodecs = (engine, musicDirectory) => {
       worker.on('error', reject);
       worker.on('message', async ({type, value}) => {
         if (type === 'request') {
-          worker.postMessage(handleRequest(value));
+          handleRequest(value).then(
+            response => worker.postMessage(response),
+            reject,
+          );
           return;
         }
         await worker.terminate();
@@ -36,15 +40,13 @@ export const createCodecs = (engine, musicDirectory) => {
     ),
     probeFile: uri => runTask('probeFile', {uri}),
     decodeFile: (jobId, uri) =>
-      runTask('decodeFile', {uri}, ({samples, channelCount, sampleRateHz}) =>
-        engine.writeImportFrames(jobId, samples, channelCount, sampleRateHz),
+      runTask('decodeFile', {uri}, chunk =>
+        writeImportChunk(engine, jobId, chunk),
       ),
     encodeM4a: (jobId, filePath, sampleRateHz) =>
-      runTask('encodeM4a', {filePath, sampleRateHz}, maxFrameCount => {
-        const samples = new Float32Array(maxFrameCount * 2);
-        const frameCount = engine.readExportFrames(jobId, samples);
-        return frameCount < 0 ? null : samples.subarray(0, frameCount * 2);
-      }),
+      runTask('encodeM4a', {filePath, sampleRateHz}, () =>
+        readExportChunk(engine, jobId),
+      ),
   };
 
   const close = () =>

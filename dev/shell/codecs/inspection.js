@@ -3,9 +3,11 @@ import {fileURLToPath} from 'node:url';
 import getAudioType, {skipId3} from 'audio-type';
 import {parseBlob} from 'music-metadata';
 import {createCodedError} from '../../../src/utils/errors';
-import {findContainerFault} from './container';
+import {checkContainer} from './container';
 
 const SIGNATURE_BYTES = 4096;
+// It also reads as an MPEG frame sync.
+const UTF16_BYTE_ORDER_MARK = 'fffe';
 
 // The formats that at least one of the phones decodes.
 const MIME_TYPES = {
@@ -30,6 +32,14 @@ const openFile = async uri => {
   } catch (error) {
     throw createCodedError('fileUnreadable', error.message);
   }
+};
+
+const detectFormat = (signature, hasId3Tag) => {
+  if (signature.toString('hex', 0, 2) === UTF16_BYTE_ORDER_MARK) {
+    return null;
+  }
+  // Taggers may leave padding between an ID3 tag and the first MP3 frame.
+  return getAudioType(signature) ?? (hasId3Tag ? 'mp3' : null);
 };
 
 // A header that cannot be parsed, such as one with a damaged tag, may still precede good audio.
@@ -57,33 +67,33 @@ export const inspectFile = async uri => {
       'The file ends inside its ID3 tag.',
     );
   }
-  // Taggers may leave padding between an ID3 tag and the first MP3 frame.
-  const format =
-    getAudioType(await readBytes(audioOffset, SIGNATURE_BYTES)) ??
-    (audioOffset > 0 ? 'mp3' : null);
+  const format = detectFormat(
+    await readBytes(audioOffset, SIGNATURE_BYTES),
+    audioOffset > 0,
+  );
   if (!format) {
     throw createCodedError('notAudio', 'The file has no audio signature.');
   }
   if (!MIME_TYPES[format]) {
     throw createCodedError('unsupportedFormat', format.toUpperCase());
   }
-  const fault = await findContainerFault({
+  const audioEnd = await checkContainer({
     format,
     readBytes,
     sizeBytes: file.size,
     audioOffset,
   });
-  if (fault) {
-    throw createCodedError(
-      fault,
-      `The ${format} container is incomplete or encrypted.`,
-    );
-  }
-  const content = file.slice(audioOffset);
-  const {duration, numberOfChannels} = await readHeader(content, format);
-  return {
-    content,
+  const {codec, duration, numberOfChannels, hasAudio} = await readHeader(
+    file.slice(audioOffset),
     format,
+  );
+  if (hasAudio === false) {
+    throw createCodedError('notAudio', 'The file has no audio track.');
+  }
+  return {
+    content: file.slice(audioOffset, audioEnd),
+    format,
+    codec,
     durationSec: duration || 0,
     channelCount: numberOfChannels,
   };
