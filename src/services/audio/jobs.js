@@ -4,7 +4,7 @@ import {createCodedError} from '../../utils/errors';
  * The core's jobs as promises. Each takes the fields of its command in messages/recorder.js, without
  * `jobId`, plus an optional `onProgress(fraction)` and an optional AbortSignal `signal`. It resolves
  * to {frameCount, isStereo}, or rejects with the code of the core's or the codec's error ('cancelled'
- * after an abort) once the partial file is gone.
+ * after an abort) once the partial file is gone. An abort that comes too late leaves the job's result.
  */
 
 let nextJobId = 1;
@@ -35,10 +35,12 @@ const runJob = async (audio, commandName, options, startCodec) => {
   try {
     await audio[commandName]({...fields, jobId});
     signal?.addEventListener('abort', cancelJob);
+    let codecError = null;
     if (signal?.aborted) {
       await cancelJob();
+    } else if (startCodec) {
+      codecError = await runCodec(audio, jobId, startCodec);
     }
-    const codecError = startCodec && (await runCodec(audio, jobId, startCodec));
     const {error, frameCount, isStereo} = await finished;
     if (!error) {
       return {frameCount, isStereo};

@@ -1,0 +1,112 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
+import uniqueId from 'lodash/uniqueId';
+import {
+  DEFAULT_SAMPLE_RATE_HZ,
+  createOfflineCore,
+} from '../../../dev/addon/offlineCore';
+import {readWavFile, writeWavFile} from '../../../dev/render/wavFile';
+import {runExportJob, runFreezeJob} from '../../../src/services/audio/jobs';
+import {pumpAudio} from '../../support/pumpAudio';
+import {createSilence} from '../../support/signals';
+import {createClip} from './project';
+
+const POLL_INTERVAL_MS = 2;
+
+/** Starts the real core with a temporary directory. Call `close` afterwards. */
+export const createRecorder = ({sampleRateHz} = {}) => {
+  const core = createOfflineCore({sampleRateHz});
+  const {audio, engine} = core;
+  const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-'));
+  const events = [];
+  const pollEvents = () => events.push(...core.pollEvents());
+  const pollTimer = setInterval(pollEvents, POLL_INTERVAL_MS);
+
+  const createPath = () => path.join(directory, `${uniqueId()}.wav`);
+  const pump = input => pumpAudio(core, input);
+  const pumpSilence = seconds => pump(createSilence({seconds, sampleRateHz}));
+
+  const getEvents = name => {
+    pollEvents();
+    return events.filter(event => event.name === name);
+  };
+
+  const waitForEvent = async name => {
+    while (getEvents(name).length === 0) {
+      await sleep(POLL_INTERVAL_MS);
+    }
+    return getEvents(name)[0];
+  };
+
+  return {
+    ...core,
+    directory,
+    createPath,
+    pump,
+    pumpSilence,
+    getEvents,
+    waitForEvent,
+
+    createTake: fields => ({
+      trackIndex: 0,
+      channelIndex: 0,
+      filePath: createPath(),
+      ...fields,
+    }),
+
+    /** Writes a mono signal, or one per channel, to a file and returns a clip of all of it. */
+    writeClip: (
+      signal,
+      {sampleRateHz: fileRateHz = DEFAULT_SAMPLE_RATE_HZ, ...fields} = {},
+    ) => {
+      const channels = [signal].flat();
+      const filePath = createPath();
+      writeWavFile(filePath, {channels, sampleRateHz: fileRateHz});
+      return createClip({
+        filePath,
+        lengthSamples: channels[0].length,
+        ...fields,
+      });
+    },
+
+    playProject: async (project, seconds, startFrame = 0) => {
+      await audio.setProject(project);
+      await audio.play({startFrame});
+      return pumpSilence(seconds);
+    },
+
+    /** Resolves to the `recordingStopped` event. */
+    stopRecording: async () => {
+      await audio.stopTransport();
+      await pumpSilence(0.5);
+      return waitForEvent('recordingStopped');
+    },
+
+    freezeTrack: async track => {
+      const filePath = createPath();
+      await runFreezeJob(audio, {
+        filePath,
+        sampleRateHz: DEFAULT_SAMPLE_RATE_HZ,
+        track,
+      });
+      return {...track, frozenFilePath: filePath};
+    },
+
+    exportWav: async project => {
+      const filePath = createPath();
+      await runExportJob(audio, {filePath, format: 'wav', project});
+      const [left, right] = readWavFile(filePath).channels;
+      return {filePath, left, right};
+    },
+
+    close: () => {
+      clearInterval(pollTimer);
+      engine.dispose();
+      fs.rmSync(directory, {recursive: true});
+    },
+  };
+};
+
+export const readTake = ({filePath}) => readWavFile(filePath).channels[0];
