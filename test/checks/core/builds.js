@@ -1,0 +1,36 @@
+import os from 'node:os';
+import path from 'node:path';
+import memoize from 'lodash/memoize';
+import {runProgram} from '../../engine/support/programs';
+
+const BUILD_ROOT = path.resolve(__dirname, '../../../build/core-checks');
+
+// Both phones compile with Clang, so the arm64 build does too.
+const BUILDS = {
+  native: {compiler: 'g++', flags: ''},
+  arm64: {compiler: 'clang++', flags: '--target=aarch64-linux-gnu -static'},
+  addressSanitizer: {
+    compiler: 'clang++',
+    flags:
+      '-g1 -fsanitize=address,undefined -fno-sanitize-recover=all -D_GLIBCXX_ASSERTIONS',
+  },
+  threadSanitizer: {compiler: 'clang++', flags: '-g1 -fsanitize=thread'},
+};
+
+/** Builds the CMake project in this directory, with warnings as errors, and returns its directory. */
+export const buildCore = memoize(buildName => {
+  const {compiler, flags} = BUILDS[buildName];
+  const directory = path.join(BUILD_ROOT, buildName);
+  const jobCount = process.env.JOBS ?? os.availableParallelism();
+  runProgram('cmake', [
+    `-S${__dirname}`,
+    `-B${directory}`,
+    `-DCMAKE_CXX_COMPILER=${compiler}`,
+    `-DCMAKE_CXX_FLAGS=${flags}`,
+  ]);
+  runProgram('cmake', ['--build', directory, `-j${jobCount}`]);
+  return directory;
+});
+
+export const buildRunner = buildName =>
+  path.join(buildCore(buildName), 'scenario_runner');
