@@ -23,13 +23,11 @@ export const createSocketRpc = (socket, functions) => {
   const rpc = createBirpc(functions, {
     post: data => socket.send(data),
     on: listener =>
-      socket.addEventListener('message', ({data}) => listener(data)),
+      socket.addEventListener('message', ({data}) =>
+        listener(data).catch(() => socket.close()),
+      ),
     serialize: message => JSON.stringify(message, encodeValue),
     deserialize: text => JSON.parse(text, decodeValue),
-    onGeneralError: () => {
-      socket.close();
-      return true;
-    },
     // Imports and exports take as long as their files need.
     timeout: -1,
   });
