@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = ['d3-', 'internmap'];
+const ES_MODULE_PACKAGES = ['birpc', 'd3-', 'httpxy', 'internmap'];
 
 const REACT_NATIVE_PACKAGES = [
   '@?react-native',
@@ -17,7 +17,7 @@ const ignoreAllBut = packages => `/node_modules/(?!${packages.join('|')})`;
 
 const nodeProject = {
   testEnvironment: 'node',
-  transform: {'\\.js$': '@sucrase/jest-plugin'},
+  transform: {'\\.m?js$': '@sucrase/jest-plugin'},
   transformIgnorePatterns: [ignoreAllBut(ES_MODULE_PACKAGES)],
 };
 

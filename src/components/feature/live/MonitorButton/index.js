@@ -5,10 +5,10 @@ import {
   selectIsMonitoring,
 } from '../../../../stores/slices/audio/selectors';
 import {settingsChanged} from '../../../../stores/slices/settings';
-import {Button} from '../../../common';
+import {Button, IconButton} from '../../../common';
 import {selectOutputWarning} from '../outputWarnings';
 
-const MonitorButton = ({style}) => {
+const MonitorButton = ({isCompact, style}) => {
   const dispatch = useDispatch();
   const {confirmAction} = useDialogs();
   const hasInput = useSelector(selectHasInput);
@@ -29,17 +29,22 @@ const MonitorButton = ({style}) => {
     }
   };
 
-  return (
+  const switchProps = {
+    role: 'switch',
+    'aria-checked': isMonitoring,
+    label: 'Monitor',
+    icon: isMonitoring ? 'headphones' : 'headphones-off',
+    disabled: !hasInput,
+    onPress: toggleMonitor,
+    style,
+  };
+  return isCompact ? (
+    <IconButton {...switchProps} isFilled isActive={isMonitoring} />
+  ) : (
     <Button
-      role="switch"
-      aria-checked={isMonitoring}
-      label="Monitor"
+      {...switchProps}
       title={isMonitoring ? 'Monitor on' : 'Monitor off'}
-      icon={isMonitoring ? 'headphones' : 'headphones-off'}
       variant={isMonitoring ? 'primary' : 'secondary'}
-      disabled={!hasInput}
-      onPress={toggleMonitor}
-      style={style}
     />
   );
 };
