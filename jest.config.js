@@ -35,6 +35,7 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/app/**/*.test.js'],
+      transform: {'\\.mjs$': '@sucrase/jest-plugin'},
       resolver: '<rootDir>/test/support/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transformIgnorePatterns: [
