@@ -20,8 +20,7 @@ import {
 import {createProject, createTrack} from './support/project';
 import {createRecorder} from './support/recorder';
 
-// Rounding, plus the WAV library's full scale of 2 ** 23 - 1 for positive samples.
-const PCM24_TOLERANCE = 2 ** -22;
+const PCM24_STEP = 2 ** -23;
 const FOUR_EFFECTS = ['pitchFix', 'compressor', 'chorus', 'reverb'].map(
   effectType => ({effectType}),
 );
@@ -60,7 +59,7 @@ test('a centered track at volume 1 exports its samples unchanged, up to -0.1 dBF
 
   const {left, right} = await exportTracks(createTrackOf(noise));
 
-  expect(measureMaxDifference(left, noise)).toBeLessThan(PCM24_TOLERANCE);
+  expect(measureMaxDifference(left, noise)).toBeLessThan(PCM24_STEP);
   expect(measureMaxDifference(right, left)).toBe(0);
 });
 
@@ -95,7 +94,7 @@ test('live, frozen and exported versions of a track have the same samples', asyn
   expect(measureMaxDifference(frozen.left, live.left)).toBe(0);
   expect(measureMaxDifference(frozenExport.right, exported.right)).toBe(0);
   expect(measureMaxDifference(exported.left, live.left)).toBeLessThan(
-    PCM24_TOLERANCE,
+    PCM24_STEP,
   );
 });
 
@@ -133,7 +132,7 @@ test('a muted track adds neither sound nor length', async () => {
     createTrackOf(createNoise({seconds: 2}), {index: 1, isMuted: true}),
   );
 
-  expect(measureMaxDifference(left, sine)).toBeLessThan(PCM24_TOLERANCE);
+  expect(measureMaxDifference(left, sine)).toBeLessThan(PCM24_STEP);
 });
 
 test('a project without audio is refused', async () => {
