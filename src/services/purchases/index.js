@@ -83,6 +83,7 @@ export const createPurchasesService = (
     await Promise.all([fetchProducts(ALL_PRODUCT_IDS), checkStore()]);
     await nativeModule.syncPurchases();
     await limitDuration(queryStore('restore'));
+    await requireNetwork();
   };
 
   /** Reads both sources. Rejects if the store fails, after the record has been reported. */
