@@ -1,1 +1,111 @@
-export const startRecorder = () => async () => {};
+import debounce from 'lodash/debounce';
+import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
+import {hasClips, isFollowingLive} from '../../../domain/recorder/project';
+import {resolveDocumentPath} from '../../../services/documentFiles';
+import {addCleanup, observeState} from '../../lifecycle';
+import {selectEffectiveLiveChain} from '../live/selectors';
+import {selectTempoBpm} from '../tools/selectors';
+import {queueSave} from './actionQueue';
+import {manageFreezing} from './freezing';
+import {
+  selectOwnsMonitor,
+  selectProject,
+  selectReferencedFilePaths,
+} from './selectors';
+import {loadDefaultProject} from './projectThunks';
+import {cleanUpFiles, RECORDER_DIRECTORY} from './storage';
+import {syncEngine} from './syncEngine';
+import {handlePlaybackStopped, handleRecordingStopped} from './transportThunks';
+import {fileFoundMissing, liveChainFollowed, projectChanged} from '.';
+
+const SAVE_DELAY_MS = 400;
+
+/** Saves, and removes the files that are no longer needed, once the controls have come to rest. */
+const saveAutomatically =
+  () =>
+  (dispatch, getState, {appState}) => {
+    let needsCleanUp = false;
+    const scheduleSave = debounce(async () => {
+      await dispatch(queueSave());
+      if (needsCleanUp) {
+        needsCleanUp = false;
+        await dispatch(cleanUpFiles());
+      }
+    }, SAVE_DELAY_MS);
+
+    dispatch(observeState(selectProject, scheduleSave));
+    dispatch(
+      observeState(selectReferencedFilePaths, (paths, previousPaths) => {
+        if (difference(previousPaths, paths).length > 0) {
+          needsCleanUp = true;
+          scheduleSave();
+        }
+      }),
+    );
+    dispatch(
+      addCleanup(
+        appState.subscribe(() => dispatch(queueSave())),
+        scheduleSave.flush,
+      ),
+    );
+  };
+
+const selectChainToFollow = state => {
+  const chain = selectEffectiveLiveChain(state);
+  const isOutdated = track =>
+    isFollowingLive(track) && !isEqual(track.chain, chain);
+  return selectOwnsMonitor(state) &&
+    selectProject(state).tracks.some(isOutdated)
+    ? chain
+    : null;
+};
+
+const selectTempoToFollow = state => {
+  const bpm = selectTempoBpm(state);
+  const project = selectProject(state);
+  const isOutdated = project.bpm !== bpm && !project.tracks.some(hasClips);
+  return selectOwnsMonitor(state) && isOutdated ? bpm : null;
+};
+
+/** Gives empty tracks Live's chain, and a project without takes the metronome's tempo. */
+const followLive = () => dispatch => {
+  dispatch(
+    observeState(
+      selectChainToFollow,
+      chain => chain && dispatch(liveChainFollowed(chain)),
+    ),
+  );
+  dispatch(
+    observeState(
+      selectTempoToFollow,
+      bpm => bpm && dispatch(projectChanged({bpm})),
+    ),
+  );
+};
+
+export const startRecorder =
+  () =>
+  async (dispatch, getState, {audio, files}) => {
+    await files.createDirectory(resolveDocumentPath(files, RECORDER_DIRECTORY));
+    await dispatch(loadDefaultProject());
+    await dispatch(queueSave());
+    await dispatch(cleanUpFiles());
+
+    const documentsPrefix = resolveDocumentPath(files, '');
+    dispatch(
+      addCleanup(
+        audio.on('playbackStopped', () => dispatch(handlePlaybackStopped())),
+        audio.on('recordingStopped', event =>
+          dispatch(handleRecordingStopped(event)),
+        ),
+        audio.on('fileUnavailable', ({filePath}) =>
+          dispatch(fileFoundMissing(filePath.slice(documentsPrefix.length))),
+        ),
+      ),
+    );
+    dispatch(followLive());
+    dispatch(saveAutomatically());
+    dispatch(manageFreezing());
+    await dispatch(syncEngine());
+  };

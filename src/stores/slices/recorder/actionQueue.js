@@ -1,0 +1,57 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {describeErrorCause} from '../../../domain/recorder/messages';
+import {createSerialQueue} from '../../../utils/createSerialQueue';
+import {noticeShown} from '../../actions';
+import {selectIsRecording} from './selectors';
+import {saveProject} from './storage';
+
+// One queue for each store, whose getState is the key.
+const getQueue = weakMapMemoize(() => createSerialQueue());
+
+export const showFailure = (failureMessage, error) =>
+  noticeShown({
+    kind: 'error',
+    message: `${failureMessage} ${describeErrorCause(error)}`,
+  });
+
+const runAndReport = async (dispatch, failureMessage, action) => {
+  try {
+    await dispatch(action);
+    return true;
+  } catch (error) {
+    dispatch(showFailure(failureMessage, error));
+    return false;
+  }
+};
+
+const saveAndReport = dispatch =>
+  runAndReport(
+    dispatch,
+    'Your latest changes are not saved yet, so keep the app open.',
+    saveProject(),
+  );
+
+export const queueSave = () => (dispatch, getState) =>
+  getQueue(getState)(() => saveAndReport(dispatch));
+
+/**
+ * Dispatches `action` once every earlier one has finished, then saves the project. Taps, pedals and
+ * the core's events all pass through here, so none of them sees a half-finished change. Resolves to
+ * whether it succeeded. A queued action must not wait for another.
+ */
+export const queueAction = (failureMessage, action) => (dispatch, getState) =>
+  getQueue(getState)(async () => {
+    const hasSucceeded = await runAndReport(dispatch, failureMessage, action);
+    await saveAndReport(dispatch);
+    return hasSucceeded;
+  });
+
+/** As queueAction, for an action that is refused during a recording. */
+export const queueIdleAction =
+  (failureMessage, action) => async (dispatch, getState) => {
+    if (selectIsRecording(getState())) {
+      dispatch(showFailure(failureMessage, {code: 'transportBusy'}));
+      return false;
+    }
+    return dispatch(queueAction(failureMessage, action));
+  };

@@ -1,0 +1,129 @@
+import uuid from 'react-native-uuid';
+import {
+  copyExcerpt,
+  isSilentPeak,
+  normalizeRegion,
+  overwriteClips,
+  silenceRegion,
+} from '../../../domain/recorder/clips';
+import {createCodedError} from '../../../utils/errors';
+import {noticeShown} from '../../actions';
+import {queueIdleAction} from './actionQueue';
+import {resolveClipPaths} from './engineSelectors';
+import {
+  selectRedoLabel,
+  selectSampleRate,
+  selectTrack,
+  selectUndoLabel,
+} from './selectors';
+import {clipsEdited, editRedone, editUndone, recorderStateChanged} from '.';
+
+/**
+ * Applies `edits`, [{trackId, editClips(clips, sampleRate)}], as one step that can be undone.
+ * `label` completes "Undo …".
+ */
+export const applyClipEdits = (label, edits) => (dispatch, getState) => {
+  const state = getState();
+  const changes = edits.map(({trackId, editClips}) => ({
+    trackId,
+    clips: editClips(
+      selectTrack(state, trackId).clips,
+      selectSampleRate(state),
+    ).map(clip => (clip.id ? clip : {...clip, id: uuid.v4(), trackId})),
+  }));
+  dispatch(clipsEdited({label, changes}));
+};
+
+const applyClipEdit = (label, trackId, editClips) =>
+  applyClipEdits(label, [{trackId, editClips}]);
+
+const fillClipboard =
+  ({trackId, region}) =>
+  (dispatch, getState) => {
+    const state = getState();
+    const clipboard = {
+      excerpt: copyExcerpt(selectTrack(state, trackId).clips, region),
+      sampleRate: selectSampleRate(state),
+    };
+    dispatch(recorderStateChanged({clipboard}));
+  };
+
+const silenceSelection = (label, {trackId, region}) =>
+  applyClipEdit(label, trackId, (clips, sampleRate) =>
+    silenceRegion(clips, {region, sampleRate}),
+  );
+
+// A selection is {trackId, region}.
+
+export const copySelection = selection => dispatch => {
+  dispatch(fillClipboard(selection));
+  dispatch(noticeShown({kind: 'success', message: 'Copied.'}));
+};
+
+export const cutSelection = selection =>
+  queueIdleAction('Nothing was cut.', dispatch => {
+    dispatch(fillClipboard(selection));
+    dispatch(silenceSelection('cut', selection));
+  });
+
+export const deleteSelection = selection =>
+  queueIdleAction(
+    'Nothing was deleted.',
+    silenceSelection('delete', selection),
+  );
+
+export const pasteClipboard = ({trackId, startFrame}) =>
+  queueIdleAction('Nothing was pasted.', (dispatch, getState) => {
+    const {excerpt, sampleRate} = getState().recorder.clipboard;
+    if (sampleRate !== selectSampleRate(getState())) {
+      throw createCodedError(
+        'sampleRateMismatch',
+        `The clipboard's sample rate ${sampleRate} differs from the project's`,
+      );
+    }
+    dispatch(
+      applyClipEdit('paste', trackId, clips =>
+        overwriteClips(clips, {excerpt, startFrame, sampleRate}),
+      ),
+    );
+  });
+
+/** Resolves to the linear peak of the dry audio in a selection. */
+export const measurePeak =
+  ({trackId, region}) =>
+  (dispatch, getState, {audio, files}) =>
+    audio.getPeak({
+      clips: resolveClipPaths(files, selectTrack(getState(), trackId).clips),
+      ...region,
+    });
+
+export const normalizeSelection = ({trackId, region}) =>
+  queueIdleAction('Nothing was normalized.', async dispatch => {
+    const peak = await dispatch(measurePeak({trackId, region}));
+    dispatch(
+      isSilentPeak(peak)
+        ? noticeShown({
+            kind: 'info',
+            message: 'The selection is silent, so it was left as it is.',
+          })
+        : applyClipEdit('normalize', trackId, clips =>
+            normalizeRegion(clips, {region, peak}),
+          ),
+    );
+  });
+
+export const clearTrack = trackId =>
+  queueIdleAction(
+    'The track was not cleared.',
+    applyClipEdit('clear track', trackId, () => []),
+  );
+
+const stepHistory = (selectLabel, action) =>
+  queueIdleAction(
+    'Nothing was changed.',
+    (dispatch, getState) => selectLabel(getState()) && dispatch(action),
+  );
+
+export const undoEdit = () => stepHistory(selectUndoLabel, editUndone());
+
+export const redoEdit = () => stepHistory(selectRedoLabel, editRedone());

@@ -1,0 +1,145 @@
+import difference from 'lodash/difference';
+import uniq from 'lodash/uniq';
+import uuid from 'react-native-uuid';
+import {formatCount} from '../../../domain/recorder/messages';
+import {
+  listProjectFilePaths,
+  suggestProjectName,
+} from '../../../domain/recorder/project';
+import {projectSchema} from '../../../domain/recorder/schemas';
+import {
+  readProject,
+  readProjectSummaries,
+  removeProject,
+  writeProject,
+  writeProjectName,
+} from '../../../services/database/projectRepository';
+import {resolveDocumentPath} from '../../../services/documentFiles';
+import {noticeShown} from '../../actions';
+import {selectRoute} from '../audio/selectors';
+import {settingsChanged} from '../settings';
+import {selectTempoBpm} from '../tools/selectors';
+import {queueAction, queueIdleAction, queueSave} from './actionQueue';
+import {selectProject} from './selectors';
+import {cleanUpFiles, saveProject} from './storage';
+import {recoverTakes} from './takes';
+import {createTrack} from './trackThunks';
+import {stopPlayback} from './transportThunks';
+import {fileFoundMissing, projectChanged, projectOpened} from '.';
+
+const createEmptyProject = (state, name) => {
+  const id = uuid.v4();
+  return {
+    ...projectSchema.parse({
+      id,
+      name,
+      bpm: selectTempoBpm(state),
+      sampleRate: selectRoute(state)?.sampleRateHz,
+    }),
+    tracks: [createTrack(id, 0)],
+    pendingTakes: [],
+    backingTrack: null,
+  };
+};
+
+const markMissingFiles =
+  () =>
+  (dispatch, getState, {audio, files}) => {
+    const project = selectProject(getState());
+    const filePaths = difference(
+      uniq(listProjectFilePaths(project)),
+      project.pendingTakes.map(take => take.filePath),
+    );
+    return Promise.all(
+      filePaths.map(filePath =>
+        audio
+          .inspectFile({filePath: resolveDocumentPath(files, filePath)})
+          .catch(() => dispatch(fileFoundMissing(filePath))),
+      ),
+    );
+  };
+
+const replaceOpenProject = (project, savedProject) => async dispatch => {
+  await dispatch(stopPlayback());
+  dispatch(projectOpened({project, savedProject}));
+  dispatch(settingsChanged({lastProjectId: project.id}));
+};
+
+const loadProject =
+  projectId =>
+  async (dispatch, getState, {database}) => {
+    const {project, damagedRowCount} = await readProject(database, projectId);
+    await dispatch(replaceOpenProject(project, project));
+    if (damagedRowCount > 0) {
+      const message = `“${project.name}” opened without ${formatCount(damagedRowCount, 'damaged clip')}. The rest is fine.`;
+      dispatch(noticeShown({kind: 'error', message}));
+    }
+    await dispatch(recoverTakes());
+    await dispatch(markMissingFiles());
+  };
+
+/** Opens the project with a take to recover, else the last one used, else the newest, else a new one. */
+export const loadDefaultProject =
+  () =>
+  async (dispatch, getState, {database}) => {
+    const summaries = await readProjectSummaries(database);
+    const summary =
+      summaries.find(({pendingTakeCount}) => pendingTakeCount > 0) ??
+      summaries.find(({id}) => id === getState().settings.lastProjectId) ??
+      summaries[0];
+    await dispatch(
+      summary
+        ? loadProject(summary.id)
+        : replaceOpenProject(
+            createEmptyProject(getState(), suggestProjectName([])),
+            null,
+          ),
+    );
+  };
+
+export const listProjects =
+  () =>
+  async (dispatch, getState, {database}) => {
+    await dispatch(queueSave());
+    return readProjectSummaries(database);
+  };
+
+export const openProject = projectId =>
+  queueIdleAction('The project was not opened.', async (dispatch, getState) => {
+    if (projectId !== selectProject(getState()).id) {
+      await dispatch(saveProject());
+      await dispatch(loadProject(projectId));
+    }
+  });
+
+export const createProject = name =>
+  queueIdleAction(
+    'The project was not created.',
+    async (dispatch, getState, {database}) => {
+      await dispatch(saveProject());
+      const project = createEmptyProject(getState(), name);
+      await writeProject(database, project, null);
+      await dispatch(replaceOpenProject(project, project));
+    },
+  );
+
+export const renameProject = ({projectId, name}) =>
+  queueAction(
+    'The project was not renamed.',
+    (dispatch, getState, {database}) =>
+      projectId === selectProject(getState()).id
+        ? dispatch(projectChanged({name}))
+        : writeProjectName(database, projectId, name),
+  );
+
+export const deleteProject = projectId =>
+  queueIdleAction(
+    'The project was not deleted.',
+    async (dispatch, getState, {database}) => {
+      await removeProject(database, projectId);
+      if (projectId === selectProject(getState()).id) {
+        await dispatch(loadDefaultProject());
+      }
+      await dispatch(cleanUpFiles());
+    },
+  );

@@ -1,0 +1,62 @@
+import isEqual from 'lodash/isEqual';
+import {observeState} from '../../lifecycle';
+import {audioActivityChanged} from '../audio';
+import {
+  selectActiveLoopRegion,
+  selectEngineProject,
+  selectMonitoredTracks,
+} from './engineSelectors';
+import {selectIsPlaying, selectIsRecording} from './selectors';
+
+const omitMix = ({volume, pan, isMuted, ...source}) => source;
+
+const omitMixes = ({tracks, backingTrack, ...project}) => ({
+  ...project,
+  tracks: tracks.map(omitMix),
+  backingTrack: backingTrack && omitMix(backingTrack),
+});
+
+// A slider sends one short command per move, instead of every clip of the project.
+const sendProject = (audio, project, previous) => {
+  if (!previous || !isEqual(omitMixes(project), omitMixes(previous))) {
+    return audio.setProject(project);
+  }
+  return Promise.all([
+    ...project.tracks
+      .filter((track, position) => !isEqual(track, previous.tracks[position]))
+      .map(track => audio.setTrackMix({...track, trackIndex: track.index})),
+    !isEqual(project.backingTrack, previous.backingTrack) &&
+      audio.setBackingVolume(project.backingTrack),
+  ]);
+};
+
+const selectActivityMode = state => {
+  if (selectIsRecording(state)) {
+    return 'microphone';
+  }
+  return selectIsPlaying(state) ? 'playback' : 'none';
+};
+
+/** Keeps the core's project, armed tracks and loop region equal to the state. */
+export const syncEngine =
+  () =>
+  (dispatch, getState, {audio, files}) =>
+    Promise.all(
+      [
+        observeState(
+          state => selectEngineProject(state, files),
+          (project, previous) => sendProject(audio, project, previous),
+        ),
+        observeState(
+          selectMonitoredTracks,
+          tracks => audio.arm({tracks}),
+          isEqual,
+        ),
+        observeState(selectActiveLoopRegion, region =>
+          audio.setLoopRegion({region}),
+        ),
+        observeState(selectActivityMode, mode =>
+          dispatch(audioActivityChanged({source: 'recorder', mode})),
+        ),
+      ].map(observer => dispatch(observer)),
+    );
