@@ -70,8 +70,3 @@ export const selectMonitoredTracks = createSelector(
       chain: resolveTrackChain(findTrack(project, trackId), project, access),
     })),
 );
-
-export const selectActiveLoopRegion = state => {
-  const {isLoopEnabled, loopRegion} = selectProject(state);
-  return isLoopEnabled ? loopRegion : null;
-};

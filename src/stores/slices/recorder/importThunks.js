@@ -4,7 +4,7 @@ import {backingTrackSchema} from '../../../domain/recorder/schemas';
 import {runImportJob} from '../../../services/audio/jobs';
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {createCodedError} from '../../../utils/errors';
-import {queueSave} from './actionQueue';
+import {queueSave, showFailure} from './actionQueue';
 import {runTrackedJob} from './runTrackedJob';
 import {selectProject} from './selectors';
 import {createFilePath} from './storage';
@@ -12,11 +12,7 @@ import {projectChanged} from '.';
 
 export const IMPORT_JOB_KEY = 'import';
 
-/**
- * Copies `source` ({uri, name, sizeBytes?, isProtected?, isCloudOnly?}) into the open project as its
- * backing track. Rejects with a code for describeErrorCause, and then changes nothing.
- */
-export const importBackingTrack =
+const copySource =
   source =>
   async (dispatch, getState, {audio, files}) => {
     const refusalCode = findImportRefusal(source);
@@ -52,3 +48,12 @@ export const importBackingTrack =
       }),
     );
   };
+
+/**
+ * Copies `source` ({uri, name, sizeBytes?, isProtected?, isCloudOnly?}) into the open project as its
+ * backing track. A failure is shown with its cause and changes nothing.
+ */
+export const importBackingTrack = source => dispatch =>
+  dispatch(copySource(source)).catch(error =>
+    dispatch(showFailure(`“${source.name}” was not imported.`, error)),
+  );

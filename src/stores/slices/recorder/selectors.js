@@ -21,6 +21,16 @@ export const selectTrack = (state, trackId) =>
 export const selectTrackChain = (state, trackId) =>
   selectTrack(state, trackId)?.chain;
 
+export const selectActiveLoopRegion = state => {
+  const {isLoopEnabled, loopRegion} = selectProject(state);
+  return isLoopEnabled ? loopRegion : null;
+};
+
+export const selectActivePunchRegion = state => {
+  const {isPunchEnabled, punchRegion} = selectProject(state);
+  return isPunchEnabled ? punchRegion : null;
+};
+
 export const selectPositionFrame = state => state.recorder.positionFrame;
 
 export const selectIsPlaying = state => state.recorder.isPlaying;
@@ -37,6 +47,12 @@ export const selectOwnsMonitor = state =>
   state.recorder.isTabActive || selectIsRecording(state);
 
 export const selectJob = (state, jobKey) => state.recorder.jobs[jobKey];
+
+/** Null unless the job is running. */
+export const selectJobPercent = (state, jobKey) => {
+  const job = selectJob(state, jobKey);
+  return job ? Math.round(job.fraction * 100) : null;
+};
 
 export const selectMissingFilePaths = state => state.recorder.missingFilePaths;
 
@@ -61,6 +77,12 @@ export const selectUnlockedTrack = (state, trackId) =>
 export const selectEndFrame = createSelector(
   [selectUnlockedProject],
   getProjectEndFrame,
+);
+
+export const selectHasMissingFiles = createSelector(
+  [selectUnlockedProject, selectMissingFilePaths],
+  (project, missingFilePaths) =>
+    listProjectFilePaths(project).some(path => missingFilePaths.includes(path)),
 );
 
 /** At least 1, so that a track stays armed while the input is closed. */

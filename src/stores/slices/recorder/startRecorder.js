@@ -9,7 +9,9 @@ import {selectTempoBpm} from '../tools/selectors';
 import {queueSave} from './actionQueue';
 import {manageFreezing} from './freezing';
 import {
+  selectEndFrame,
   selectOwnsMonitor,
+  selectPositionFrame,
   selectProject,
   selectReferencedFilePaths,
 } from './selectors';
@@ -17,7 +19,12 @@ import {loadDefaultProject} from './projectThunks';
 import {cleanUpFiles, RECORDER_DIRECTORY} from './storage';
 import {syncEngine} from './syncEngine';
 import {handlePlaybackStopped, handleRecordingStopped} from './transportThunks';
-import {fileFoundMissing, liveChainFollowed, projectChanged} from '.';
+import {
+  fileFoundMissing,
+  liveChainFollowed,
+  projectChanged,
+  recorderStateChanged,
+} from '.';
 
 const SAVE_DELAY_MS = 400;
 
@@ -84,6 +91,16 @@ const followLive = () => dispatch => {
   );
 };
 
+// After an undone take, the next one starts where the audio now ends and leaves no gap.
+const keepPlayheadInProject = () => (dispatch, getState) =>
+  dispatch(
+    observeState(selectEndFrame, endFrame => {
+      if (selectPositionFrame(getState()) > endFrame) {
+        dispatch(recorderStateChanged({positionFrame: endFrame}));
+      }
+    }),
+  );
+
 export const startRecorder =
   () =>
   async (dispatch, getState, {audio, files}) => {
@@ -105,6 +122,7 @@ export const startRecorder =
       ),
     );
     dispatch(followLive());
+    dispatch(keepPlayheadInProject());
     dispatch(saveAutomatically());
     dispatch(manageFreezing());
     await dispatch(syncEngine());

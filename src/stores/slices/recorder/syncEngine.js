@@ -1,12 +1,12 @@
 import isEqual from 'lodash/isEqual';
 import {observeState} from '../../lifecycle';
 import {audioActivityChanged} from '../audio';
+import {selectEngineProject, selectMonitoredTracks} from './engineSelectors';
 import {
   selectActiveLoopRegion,
-  selectEngineProject,
-  selectMonitoredTracks,
-} from './engineSelectors';
-import {selectIsPlaying, selectIsRecording} from './selectors';
+  selectIsPlaying,
+  selectIsRecording,
+} from './selectors';
 
 const omitMix = ({volume, pan, isMuted, ...source}) => source;
 

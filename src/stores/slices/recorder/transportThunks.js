@@ -7,8 +7,9 @@ import {noticeShown} from '../../actions';
 import {checkRecordingAllowed} from '../audio/thunks';
 import {selectAccess} from '../entitlements';
 import {queueAction, queueIdleAction} from './actionQueue';
-import {selectActiveLoopRegion} from './engineSelectors';
 import {
+  selectActiveLoopRegion,
+  selectActivePunchRegion,
   selectArmedInputs,
   selectEndFrame,
   selectIsPlaying,
@@ -68,7 +69,7 @@ const startTakes =
       await dispatch(pausePlayback());
     }
     const project = selectProject(getState());
-    const punchRegion = project.isPunchEnabled ? project.punchRegion : null;
+    const punchRegion = selectActivePunchRegion(getState());
     const startFrame =
       punchRegion?.startFrame ?? selectPositionFrame(getState());
     const takes = inputs.map(input => ({

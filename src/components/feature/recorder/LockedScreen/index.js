@@ -1,0 +1,21 @@
+import {getProduct} from '../../../../domain/products';
+import useOpenStore from '../../../../hooks/useOpenStore';
+import {Screen, StatusView} from '../../../common';
+
+/** Stands in for a screen whose unlock was withdrawn while it was open. */
+const LockedScreen = ({title, productId}) => {
+  const openStore = useOpenStore();
+  return (
+    <Screen title={title}>
+      <StatusView
+        icon="lock"
+        title={`This needs ${getProduct(productId).name}`}
+        message="Your takes and edits are kept."
+        actionTitle="Open the Store"
+        onAction={() => openStore(productId)}
+      />
+    </Screen>
+  );
+};
+
+export default LockedScreen;
