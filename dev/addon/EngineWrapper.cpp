@@ -2,7 +2,7 @@
 #include <time.h>
 
 #include <algorithm>
-#include <chrono>
+#include <limits>
 
 #include "engine/Engine.h"
 
@@ -55,6 +55,17 @@ double getThreadCpuNs() {
   timespec time;
   clock_gettime(CLOCK_THREAD_CPUTIME_ID, &time);
   return static_cast<double>(time.tv_sec) * 1e9 + static_cast<double>(time.tv_nsec);
+}
+
+// The lowest cost that this process has seen, so that a busy moment is never subtracted.
+double measureClockCostNs() {
+  constexpr int kSampleCount = 32;
+  static double costNs = std::numeric_limits<double>::infinity();
+  for (int index = 0; index < kSampleCount; ++index) {
+    const double startNs = getThreadCpuNs();
+    costNs = std::min(costNs, getThreadCpuNs() - startNs);
+  }
+  return costNs;
 }
 
 // The arguments (input, inputChannelCount, output, blockFrames = kMaxBlockFrames).
@@ -130,29 +141,20 @@ class EngineWrapper : public Napi::ObjectWrap<EngineWrapper> {
     }
   }
 
-  // Like `process`. Returns {cpuNs, blockNs}: the thread's CPU time, and each block's elapsed time.
+  // Like `process`. Returns each block's thread CPU time in nanoseconds, less the clock's own cost.
   Napi::Value processTimed(const Napi::CallbackInfo& info) {
     const ProcessArguments arguments(info);
-    const int blockCount = arguments.countBlocks();
-    auto blockNs = Napi::Float64Array::New(Env(), blockCount);
-    // Page faults in new arrays are not processing time.
-    std::fill_n(blockNs.Data(), blockCount, 0.0);
+    auto blockNs = Napi::Float64Array::New(Env(), arguments.countBlocks());
+    // Page faults in a new array are not processing time.
     std::fill_n(arguments.output, std::ptrdiff_t{arguments.frameCount} * kOutputChannelCount, 0.0f);
 
-    const double startCpuNs = getThreadCpuNs();
-    auto blockStart = std::chrono::steady_clock::now();
-    for (int index = 0; index < blockCount; ++index) {
+    const double clockCostNs = measureClockCostNs();
+    for (int index = 0; index < arguments.countBlocks(); ++index) {
+      const double startNs = getThreadCpuNs();
       arguments.processBlock(getEngine(), index);
-      const auto blockEnd = std::chrono::steady_clock::now();
-      blockNs[index] = std::chrono::duration<double, std::nano>(blockEnd - blockStart).count();
-      blockStart = blockEnd;
+      blockNs[index] = std::max(getThreadCpuNs() - startNs - clockCostNs, 0.0);
     }
-    const double cpuNs = getThreadCpuNs() - startCpuNs;
-
-    auto timing = Napi::Object::New(Env());
-    timing.Set("cpuNs", cpuNs);
-    timing.Set("blockNs", blockNs);
-    return timing;
+    return blockNs;
   }
 
   // (name, numbers, strings)

@@ -1,3 +1,5 @@
+import max from 'lodash/max';
+import sum from 'lodash/sum';
 import {deinterleaveChannels} from '../addon/channels';
 import {
   DEFAULT_BLOCK_FRAMES,
@@ -31,24 +33,22 @@ const renderOnce = async (input, output, {slots, blockFrames, ...options}) => {
     throw new Error(detail);
   });
   const blockNs = new Float64Array(Math.ceil(input.length / blockFrames));
-  let cpuNs = 0;
 
   const chunkFrames =
     Math.ceil(POLL_INTERVAL_FRAMES / blockFrames) * blockFrames;
   for (let start = 0; start < input.length; start += chunkFrames) {
     const end = start + chunkFrames;
-    const timing = engine.processTimed(
+    const chunkBlockNs = engine.processTimed(
       input.subarray(start, end),
       1,
       output.subarray(start * OUTPUT_CHANNEL_COUNT, end * OUTPUT_CHANNEL_COUNT),
       blockFrames,
     );
-    cpuNs += timing.cpuNs;
-    blockNs.set(timing.blockNs, start / blockFrames);
+    blockNs.set(chunkBlockNs, start / blockFrames);
     pollEvents();
   }
   engine.dispose();
-  return {cpuNs, blockNs, latencyMs: getMeanLatencyMs(levels)};
+  return {blockNs, latencyMs: getMeanLatencyMs(levels)};
 };
 
 /**
@@ -64,8 +64,7 @@ export const renderTimed = async (
   const runOptions = {blockFrames, ...options};
   const best = await renderOnce(input, output, runOptions);
   for (let runIndex = 1; runIndex < runCount; runIndex++) {
-    const {cpuNs, blockNs} = await renderOnce(input, output, runOptions);
-    best.cpuNs = Math.min(best.cpuNs, cpuNs);
+    const {blockNs} = await renderOnce(input, output, runOptions);
     best.blockNs = best.blockNs.map((ns, index) =>
       Math.min(ns, blockNs[index]),
     );
@@ -74,9 +73,8 @@ export const renderTimed = async (
   return {
     left,
     right,
-    nsPerFrame: best.cpuNs / input.length,
-    worstBlockUs:
-      best.blockNs.reduce((worst, ns) => Math.max(worst, ns), 0) / NS_PER_US,
+    nsPerFrame: sum(best.blockNs) / input.length,
+    worstBlockUs: max(best.blockNs) / NS_PER_US,
     latencyMs: best.latencyMs,
   };
 };

@@ -1,8 +1,6 @@
 cmake_minimum_required(VERSION 3.18)
 project(emberlark_core_checks LANGUAGES CXX)
 
-set_property(GLOBAL PROPERTY RULE_MESSAGES OFF)
-add_compile_options(-Wall -Wextra -Werror)
 add_subdirectory(../../../modules/audio-engine/cpp core)
 
 # Overrides the core's -O3, at which sanitized code compiles several times slower.

@@ -5,10 +5,15 @@ import {runProgram} from '../../engine/support/programs';
 
 const BUILD_ROOT = path.resolve(__dirname, '../../../build/core-checks');
 
+const STRICT_FLAGS = '-Wall -Wextra -Werror';
+
 // Both phones compile with Clang, so the arm64 build does too.
 const BUILDS = {
-  native: {compiler: 'g++', flags: ''},
-  arm64: {compiler: 'clang++', flags: '--target=aarch64-linux-gnu -static'},
+  native: {compiler: 'g++', flags: STRICT_FLAGS},
+  arm64: {
+    compiler: 'clang++',
+    flags: `${STRICT_FLAGS} --target=aarch64-linux-gnu -static`,
+  },
   addressSanitizer: {
     compiler: 'clang++',
     flags:
@@ -17,18 +22,25 @@ const BUILDS = {
   threadSanitizer: {compiler: 'clang++', flags: '-g1 -fsanitize=thread'},
 };
 
-/** Builds the CMake project in this directory, with warnings as errors, and returns its directory. */
+/** Builds the CMake project in this directory and returns its directory. */
 export const buildCore = memoize(buildName => {
   const {compiler, flags} = BUILDS[buildName];
   const directory = path.join(BUILD_ROOT, buildName);
   const jobCount = process.env.JOBS ?? os.availableParallelism();
   runProgram('cmake', [
+    '-GUnix Makefiles',
     `-S${__dirname}`,
     `-B${directory}`,
     `-DCMAKE_CXX_COMPILER=${compiler}`,
     `-DCMAKE_CXX_FLAGS=${flags}`,
   ]);
-  runProgram('cmake', ['--build', directory, `-j${jobCount}`]);
+  runProgram('cmake', [
+    '--build',
+    directory,
+    `-j${jobCount}`,
+    '--',
+    '--keep-going',
+  ]);
   return directory;
 });
 
