@@ -30,7 +30,6 @@ export const startInputFeed = async ({
     sourceNode?.connect(node);
     input.track?.addEventListener('ended', reopenInput);
     worker.postMessage({type: 'setLoop', channels: input.channels});
-    pageStatus.setValues({activeInput: input.kind});
   };
 
   const reopenInput = async () => {
@@ -42,6 +41,7 @@ export const startInputFeed = async ({
       return;
     }
     setInput(nextInput);
+    pageStatus.setValues({activeInput: input.kind});
     // Browsers allow playback without a tap while the page captures a microphone.
     context.resume();
     updateClock();

@@ -53,10 +53,9 @@ const InputSection = () => {
         options={SOURCES}
         value={inputSource}
         onChange={selectSource}
-        columnCount={3}
       />
       <Text variant="caption">
-        {DESCRIPTIONS[activeInput] ?? 'The app is not listening.'}
+        {DESCRIPTIONS[activeInput] ?? 'The app has no microphone access.'}
       </Text>
       {inputSource === 'file' && (
         <PanelRow label={inputFile.name}>

@@ -46,7 +46,9 @@ export const createCodecs = (engine, musicDirectory) => {
     encodeM4a: (jobId, filePath, sampleRateHz) =>
       runTask('encodeM4a', {filePath, sampleRateHz}, () =>
         readExportChunk(engine, jobId),
-      ),
+      ).catch(error => {
+        throw createCodedError('encodeFailed', error.message);
+      }),
   };
 
   const close = () =>

@@ -83,11 +83,9 @@ export const inspectFile = async uri => {
     sizeBytes: file.size,
     audioOffset,
   });
-  const {codec, duration, numberOfChannels, hasAudio} = await readHeader(
-    file.slice(audioOffset),
-    format,
-  );
-  if (hasAudio === false) {
+  const {codec, duration, numberOfChannels, hasAudio, hasVideo} =
+    await readHeader(file.slice(audioOffset), format);
+  if (hasVideo && !hasAudio) {
     throw createCodedError('notAudio', 'The file has no audio track.');
   }
   return {

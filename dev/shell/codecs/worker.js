@@ -5,7 +5,7 @@ import {parentPort, workerData} from 'node:worker_threads';
 const TASK_MODULES = {
   probeFile: './decoder',
   decodeFile: './decoder',
-  encodeM4a: './encoder',
+  encodeM4a: './encoder.mjs',
   writeMusicLibrary: './musicLibrary',
 };
 
