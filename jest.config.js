@@ -37,6 +37,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/app/**/*.test.js'],
       transform: {'\\.mjs$': '@sucrase/jest-plugin'},
       resolver: '<rootDir>/test/support/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transformIgnorePatterns: [
         ignoreAllBut([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),

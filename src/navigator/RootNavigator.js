@@ -1,4 +1,4 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {PortalProvider} from '@gorhom/portal';
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ROUTE_NAMES} from '../constants/routeNames';
@@ -22,14 +22,14 @@ const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
 
 const RootNavigator = () => (
   <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
-    <BottomSheetModalProvider>
+    <PortalProvider>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name={ROUTE_NAMES.tabs} component={TabNavigator} />
         {STACK_ROUTES.map(({name, component}) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-    </BottomSheetModalProvider>
+    </PortalProvider>
   </NavigationContainer>
 );
 

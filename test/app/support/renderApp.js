@@ -1,5 +1,4 @@
 import {
-  configure,
   fireEventAsync,
   renderAsync,
   screen,
@@ -14,8 +13,6 @@ const SAFE_AREA_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 47, left: 0, right: 0, bottom: 34},
 };
-
-configure({asyncUtilTimeout: 20000});
 
 /** Renders the whole app on `phone`, or restarts it if `phone` is already running it. */
 export const renderApp = async (phone = createTestPhone()) => {

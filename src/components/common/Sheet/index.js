@@ -1,10 +1,9 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef} from 'react';
-import {View} from 'react-native';
+import {Portal} from '@gorhom/portal';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../../constants/theme';
 import useAndroidBack from '../../../hooks/useAndroidBack';
@@ -30,51 +29,51 @@ const Backdrop = props => (
   />
 );
 
-const OpenSheet = ({title, onClose, children}) => {
-  const modalRef = useRef(null);
+/** A bottom sheet as tall as its content. `onClose` must set `isOpen` to false. */
+const Sheet = ({isOpen, title, onClose, children}) => {
   const insets = useSafeAreaInsets();
-  const dismissModal = () => modalRef.current?.dismiss();
-  // A sheet that its owner unmounted also reports a dismissal, by when another may be open.
-  const handleDismiss = () => modalRef.current && onClose();
-
-  useEffect(() => {
-    modalRef.current.present();
-  }, []);
-  useAndroidBack(true, dismissModal);
+  useAndroidBack(isOpen, onClose);
+  if (!isOpen) {
+    return null;
+  }
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      topInset={insets.top + spacing.xl}
-      onDismiss={handleDismiss}>
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
-          <Row>
-            <Text variant="heading" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={dismissModal} />
-          </Row>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          topInset={insets.top + spacing.xl}
+          onClose={onClose}>
+          <BottomSheetScrollView>
+            <View
+              style={[
+                styles.content,
+                {paddingBottom: insets.bottom + spacing.lg},
+              ]}>
+              <Row>
+                <Text variant="heading" role="heading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={dismissModal} />
+              </Row>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
   );
 };
-
-/** A bottom sheet as tall as its content. `onClose` must set `isOpen` to false. */
-const Sheet = ({isOpen, ...props}) =>
-  isOpen ? <OpenSheet {...props} /> : null;
 
 export default Sheet;
