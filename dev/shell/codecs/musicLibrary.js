@@ -2,7 +2,8 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {Note} from 'tonal';
-import {writeWavFile} from '../../render/wavFile';
+import {WaveFile} from 'wavefile';
+import {interleaveChannels} from '../../addon/channels';
 import {synthesizeSinger} from '../../singer';
 
 const SAMPLE_RATE_HZ = 44100;
@@ -27,6 +28,18 @@ const synthesizeArpeggio = (noteNames, frameCount) => {
   });
 };
 
+const createSongFile = phraseChannels => {
+  const wav = new WaveFile();
+  wav.fromScratch(phraseChannels.length, SAMPLE_RATE_HZ, '32f', []);
+  // wavefile takes seconds to pack a song, so it writes only the header.
+  const header = wav.toBuffer();
+  const phrase = Buffer.from(interleaveChannels(phraseChannels).buffer);
+  const file = Buffer.concat([header, ...Array(PHRASE_COUNT).fill(phrase)]);
+  file.writeUInt32LE(file.length - 8, 4);
+  file.writeUInt32LE(file.length - header.length, header.length - 4);
+  return file;
+};
+
 const createMp4Box = (type, ...contents) => {
   const box = Buffer.concat([
     Buffer.alloc(4),
@@ -48,27 +61,23 @@ const PROTECTED_FILE = Buffer.concat([
 /** Synthesizes the simulated music library in `directory` and returns its songs. */
 export const writeMusicLibrary = async ({directory}) => {
   const voice = synthesizeSinger({sampleRateHz: SAMPLE_RATE_HZ});
-  const frameCount = voice.length * PHRASE_COUNT;
   const channels = [LEFT_ARPEGGIO, RIGHT_ARPEGGIO].map(noteNames =>
-    synthesizeArpeggio(noteNames, frameCount).map(
-      (sample, frame) => sample + voice[frame % voice.length],
+    synthesizeArpeggio(noteNames, voice.length).map(
+      (sample, frame) => sample + voice[frame],
     ),
   );
 
   const getPath = fileName => path.join(directory, fileName);
   await mkdir(directory, {recursive: true});
-  writeWavFile(getPath('stereo.wav'), {channels, sampleRateHz: SAMPLE_RATE_HZ});
-  writeWavFile(getPath('mono.wav'), {
-    channels: [channels[0]],
-    sampleRateHz: SAMPLE_RATE_HZ,
-  });
+  await writeFile(getPath('stereo.wav'), createSongFile(channels));
+  await writeFile(getPath('mono.wav'), createSongFile([channels[0]]));
   await writeFile(getPath('protected.m4p'), PROTECTED_FILE);
 
   const createSong = (fileName, title, artist, flags) => ({
     uri: pathToFileURL(getPath(fileName)).href,
     title,
     artist,
-    durationSec: frameCount / SAMPLE_RATE_HZ,
+    durationSec: (voice.length * PHRASE_COUNT) / SAMPLE_RATE_HZ,
     isProtected: false,
     isCloudOnly: false,
     ...flags,
