@@ -39,8 +39,8 @@ const MicModelCard = ({chain, editChain, canCompare}) => {
         label={`Frequency response: ${name}`}
         effectType="micModel"
         params={isCompared ? null : resolveEngineMic(chain)}
-        rangeDb={16}
-        height={124}
+        rangeDb={15}
+        height={106}
       />
       <KnobGroup>
         {Object.entries(MIC_SETTING_DEFINITIONS).map(

@@ -9,10 +9,10 @@ import {
 import {Chip, Pill} from '../../../common';
 import styles from './style';
 
-const UNLOCKED_TITLES = {
-  owned: 'Owned',
-  shared: 'Shared',
-  included: 'Included',
+const UNLOCKED_PILL_PROPS = {
+  owned: {title: 'Owned'},
+  shared: {title: 'Shared', icon: 'check'},
+  included: {title: 'Included'},
 };
 
 /** A product's buy button, or how it is unlocked. `price` is undefined until the store gives one. */
@@ -21,10 +21,10 @@ const ProductAction = ({product, price}) => {
   const status = useSelector(state => selectProductStatus(state, product.id));
   const buyingProductId = useSelector(selectBuyingProductId);
 
-  if (status in UNLOCKED_TITLES) {
+  if (status in UNLOCKED_PILL_PROPS) {
     return (
       <View accessible role="status" aria-label={`${product.name}: ${status}`}>
-        <Pill icon="check" title={UNLOCKED_TITLES[status]} color="success" />
+        <Pill {...UNLOCKED_PILL_PROPS[status]} color="success" />
       </View>
     );
   }
@@ -45,7 +45,6 @@ const ProductAction = ({product, price}) => {
   // A pending product can be bought again, since an Ask to Buy request lapses without notice.
   return status === 'pending' ? (
     <Chip
-      icon="clock-outline"
       title="Pending"
       label={`${product.name}: pending`}
       color="accentPale"
