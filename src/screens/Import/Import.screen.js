@@ -24,6 +24,7 @@ const ImportScreen = () => {
   const backingTrack = useSelector(state => selectProject(state).backingTrack);
   const {
     isLibraryDenied,
+    isLibraryLoading,
     librarySongs,
     closeLibrary,
     importSong,
@@ -67,7 +68,8 @@ const ImportScreen = () => {
             <ListRow
               icon="music"
               title="Music library"
-              subtitle="Songs on this phone"
+              subtitle={isLibraryLoading ? 'Opening…' : 'Songs on this phone'}
+              disabled={isLibraryLoading}
               trailingIcon="chevron-right"
               onPress={openLibrary}
             />
@@ -75,7 +77,7 @@ const ImportScreen = () => {
           <ListRow
             icon="folder-music"
             title="Files"
-            subtitle="From a computer, a drive or a download"
+            subtitle="From a computer or a download"
             trailingIcon="chevron-right"
             onPress={openFilePicker}
           />

@@ -12,6 +12,7 @@ const useSongImport = () => {
   const {hasSongPicker} = useSelector(state => state.audio.capabilities);
   const isForeground = useSelector(state => state.audio.isForeground);
   const [isLibraryDenied, setIsLibraryDenied] = useState(false);
+  const [isLibraryLoading, setIsLibraryLoading] = useState(false);
   const [librarySongs, setLibrarySongs] = useState(null);
 
   // Runs again on return from system settings. 'denied' here only means that it can be asked for.
@@ -43,6 +44,14 @@ const useSongImport = () => {
     }
   };
 
+  const openLibrary = async () => {
+    setIsLibraryLoading(true);
+    await dispatch(
+      reportFailure('The music library did not open.', browseLibrary),
+    );
+    setIsLibraryLoading(false);
+  };
+
   const pickFile = async () => {
     const file = await filePicker.pickAudioFile();
     if (file) {
@@ -53,11 +62,11 @@ const useSongImport = () => {
 
   return {
     isLibraryDenied,
+    isLibraryLoading,
     librarySongs,
     closeLibrary,
     importSong,
-    openLibrary: () =>
-      dispatch(reportFailure('The music library did not open.', browseLibrary)),
+    openLibrary,
     openFilePicker: () =>
       dispatch(reportFailure('The file could not be opened.', pickFile)),
   };

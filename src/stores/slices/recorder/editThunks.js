@@ -1,3 +1,4 @@
+import xor from 'lodash/xor';
 import uuid from 'react-native-uuid';
 import {
   copyExcerpt,
@@ -20,7 +21,7 @@ import {clipsEdited, editRedone, editUndone, recorderStateChanged} from '.';
 
 /**
  * Applies `edits`, [{trackId, editClips(clips, sampleRate)}], as one step that can be undone.
- * `label` completes "Undo …".
+ * `label` completes "Undo …". Returns false, and adds no step, if no clip changes.
  */
 export const applyClipEdits = (label, edits) => (dispatch, getState) => {
   const state = getState();
@@ -31,22 +32,26 @@ export const applyClipEdits = (label, edits) => (dispatch, getState) => {
       selectSampleRate(state),
     ).map(clip => (clip.id ? clip : {...clip, id: uuid.v4(), trackId})),
   }));
-  dispatch(clipsEdited({label, changes}));
+  const hasChanges = changes.some(
+    ({trackId, clips}) =>
+      xor(clips, selectTrack(state, trackId).clips).length > 0,
+  );
+  if (hasChanges) {
+    dispatch(clipsEdited({label, changes}));
+  }
+  return hasChanges;
 };
 
 const applyClipEdit = (label, trackId, editClips) =>
   applyClipEdits(label, [{trackId, editClips}]);
 
-const fillClipboard =
-  ({trackId, region}) =>
-  (dispatch, getState) => {
-    const state = getState();
-    const clipboard = {
+const fillClipboard = (state, {trackId, region}) =>
+  recorderStateChanged({
+    clipboard: {
       excerpt: copyExcerpt(selectTrack(state, trackId).clips, region),
       sampleRate: selectSampleRate(state),
-    };
-    dispatch(recorderStateChanged({clipboard}));
-  };
+    },
+  });
 
 const silenceSelection = (label, {trackId, region}) =>
   applyClipEdit(label, trackId, (clips, sampleRate) =>
@@ -55,15 +60,18 @@ const silenceSelection = (label, {trackId, region}) =>
 
 // A selection is {trackId, region}.
 
-export const copySelection = selection => dispatch => {
-  dispatch(fillClipboard(selection));
+export const copySelection = selection => (dispatch, getState) => {
+  dispatch(fillClipboard(getState(), selection));
   dispatch(noticeShown({kind: 'success', message: 'Copied.'}));
 };
 
 export const cutSelection = selection =>
-  queueIdleAction('Nothing was cut.', dispatch => {
-    dispatch(fillClipboard(selection));
-    dispatch(silenceSelection('cut', selection));
+  queueIdleAction('Nothing was cut.', (dispatch, getState) => {
+    const stateBeforeCut = getState();
+    // A repeated cut removes nothing, and must not replace the paste buffer with silence.
+    if (dispatch(silenceSelection('cut', selection))) {
+      dispatch(fillClipboard(stateBeforeCut, selection));
+    }
   });
 
 export const deleteSelection = selection =>

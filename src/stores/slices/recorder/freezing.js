@@ -24,7 +24,7 @@ import {trackChanged, trackUnfrozen} from '.';
 
 export const AUTO_FREEZE_DELAY_MS = 10000;
 // An automatic freeze leaves this much free, so that it never takes the space that a take needs.
-const RESERVED_BYTES = 1e9;
+const RESERVED_BYTES = 500e6;
 const FROZEN_BYTES_PER_FRAME = 8;
 
 const createChainKey = weakMapMemoize(chain => JSON.stringify(chain));

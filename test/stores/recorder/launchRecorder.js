@@ -1,0 +1,90 @@
+import fs from 'node:fs';
+import {readWavFile} from '../../../dev/render/wavFile';
+import {chainSchema} from '../../../src/domain/chain';
+import {ALL_PRODUCT_IDS} from '../../../src/domain/products';
+import {resolveDocumentPath} from '../../../src/services/documentFiles';
+import {presetLoaded} from '../../../src/stores/actions';
+import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {exportMix} from '../../../src/stores/slices/recorder/exportThunks';
+import {
+  selectIsRecording,
+  selectProject,
+} from '../../../src/stores/slices/recorder/selectors';
+import {RECORDER_DIRECTORY} from '../../../src/stores/slices/recorder/storage';
+import {
+  stopTransport,
+  toggleRecording,
+} from '../../../src/stores/slices/recorder/transportThunks';
+import {createTestPhone} from '../../support/createTestPhone';
+import {launchStore} from '../../support/launchStore';
+import {pumpAudio} from '../../support/pumpAudio';
+import {countFrames, createSilence} from '../../support/signals';
+import {waitUntil} from '../../support/waitUntil';
+
+export const createRegionSec = (startSec, endSec) => ({
+  startFrame: countFrames(startSec),
+  endFrame: countFrames(endSec),
+});
+
+/** As launchStore, with the steps that the recorder's tests share. */
+export const launchRecorder = async phoneToUse => {
+  const app = await launchStore(phoneToUse);
+  const {phone, dispatch, getState} = app;
+  const {audio, files, share} = phone.services;
+
+  // Takes get Live's chain, and an empty one lets tests compare samples.
+  dispatch(
+    presetLoaded({presetId: null, chain: chainSchema.parse({slots: []})}),
+  );
+
+  const getProject = () => selectProject(getState());
+  const resolvePath = relativePath => resolveDocumentPath(files, relativePath);
+  const pumpInput = input =>
+    pumpAudio({audio, process: phone.soundCard.process}, input);
+  const waitForTakeEnd = () => waitUntil(() => !selectIsRecording(getState()));
+
+  const startTake = async input => {
+    await dispatch(toggleRecording());
+    return pumpInput(input);
+  };
+
+  const stopTake = async () => {
+    await dispatch(stopTransport());
+    await pumpInput(createSilence({seconds: 0.1}));
+    await waitForTakeEnd();
+  };
+
+  return {
+    ...app,
+    getProject,
+    resolvePath,
+    pumpInput,
+    waitForTakeEnd,
+    startTake,
+    stopTake,
+    getTrack: (position = 0) => getProject().tracks[position],
+    getLastMessage: () => app.notices.at(-1)?.message,
+    listFileNames: () => fs.readdirSync(resolvePath(RECORDER_DIRECTORY)),
+    readFile: relativePath =>
+      readWavFile(resolvePath(relativePath)).channels[0],
+
+    recordTake: async input => {
+      await startTake(input);
+      await stopTake();
+    },
+
+    /** Resolves to the left channel of the shared WAV file. */
+    exportSamples: async () => {
+      await dispatch(exportMix('wav'));
+      return readWavFile(share.shareFile.mock.lastCall[0].path).channels[0];
+    },
+  };
+};
+
+export const launchUnlockedRecorder = async phoneOptions => {
+  const app = await launchRecorder(
+    createTestPhone({ownedProductIds: ALL_PRODUCT_IDS, ...phoneOptions}),
+  );
+  await waitUntil(() => selectAccess(app.getState()).hasStudioEditor);
+  return app;
+};
