@@ -1,20 +1,16 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import {concatSignals} from './signals';
+import {waitUntil} from './waitUntil';
 
 // Less than the playback buffer holds at 44.1 and 48 kHz.
 const STEP_FRAMES = 8192;
 
 /** Resolves when the core's playback buffer is full and its takes are nearly all on disk. */
-export const waitForDiskThreads = async audio => {
-  for (;;) {
+export const waitForDiskThreads = audio =>
+  waitUntil(async () => {
     const {unrenderedBlockCount, unwrittenFrameCount} =
       await audio.getTransportBacklog();
-    if (unrenderedBlockCount === 0 && unwrittenFrameCount < STEP_FRAMES) {
-      return;
-    }
-    await sleep(1);
-  }
-};
+    return unrenderedBlockCount === 0 && unwrittenFrameCount < STEP_FRAMES;
+  });
 
 /**
  * Runs `input` (a Float32Array, or one per channel) through `process(channels)` as fast as the disk

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {setTimeout as sleep} from 'node:timers/promises';
 import uniqueId from 'lodash/uniqueId';
 import {
   DEFAULT_SAMPLE_RATE_HZ,
@@ -11,6 +10,7 @@ import {readWavFile, writeWavFile} from '../../../dev/render/wavFile';
 import {runExportJob, runFreezeJob} from '../../../src/services/audio/jobs';
 import {pumpAudio} from '../../support/pumpAudio';
 import {createSilence} from '../../support/signals';
+import {waitUntil} from '../../support/waitUntil';
 import {createClip} from './project';
 
 const POLL_INTERVAL_MS = 2;
@@ -34,9 +34,7 @@ export const createRecorder = ({sampleRateHz} = {}) => {
   };
 
   const waitForEvent = async name => {
-    while (getEvents(name).length === 0) {
-      await sleep(POLL_INTERVAL_MS);
-    }
+    await waitUntil(() => getEvents(name).length > 0);
     return getEvents(name)[0];
   };
 
