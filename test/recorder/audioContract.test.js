@@ -195,7 +195,10 @@ describe.each([
       'fileMissing',
       () => audio.inspectFile({filePath: getPath('missing.wav')}),
     ],
-    ['fileUnreadable', () => audio.probeFile(getPath('missing.wav'))],
+    [
+      'fileUnreadable',
+      () => audio.probeFile(pathToFileURL(getPath('missing.wav')).href),
+    ],
     [
       'streamUnavailable',
       () => audio.stop().then(() => audio.play({startFrame: 0})),

@@ -31,9 +31,6 @@ beforeEach(() => {
 });
 afterEach(() => recorder.close());
 
-const createTrackOf = (signal, fields) =>
-  createTrack({clips: [recorder.writeClip(signal)], ...fields});
-
 const exportTracks = (...tracks) => recorder.exportWav(createProject(tracks));
 
 const startExport = (project, options) =>
@@ -57,14 +54,14 @@ const createLongProject = minutes =>
 test('a centered track at volume 1 exports its samples unchanged, up to -0.1 dBFS', async () => {
   const noise = createNoise({amplitude: 0.9885});
 
-  const {left, right} = await exportTracks(createTrackOf(noise));
+  const {left, right} = await exportTracks(recorder.writeTrack(noise));
 
   expect(measureMaxDifference(left, noise)).toBeLessThan(PCM24_STEP);
   expect(measureMaxDifference(right, left)).toBe(0);
 });
 
 test('the file is a canonical 24-bit stereo PCM WAV', async () => {
-  const {filePath} = await exportTracks(createTrackOf(createSine()));
+  const {filePath} = await exportTracks(recorder.writeTrack(createSine()));
 
   const bytes = fs.readFileSync(filePath);
   expect(bytes).toHaveLength(44 + 48000 * 6);
@@ -75,7 +72,7 @@ test('the file is a canonical 24-bit stereo PCM WAV', async () => {
 });
 
 test('live, frozen and exported versions of a track have the same samples', async () => {
-  const track = createTrackOf(synthesizeVowel({pitchHz: 226}), {
+  const track = recorder.writeTrack(synthesizeVowel({pitchHz: 226}), {
     slots: FOUR_EFFECTS,
     volume: 0.8,
     pan: 0.3,
@@ -98,11 +95,22 @@ test('live, frozen and exported versions of a track have the same samples', asyn
   );
 });
 
+test('a track whose frozen file is missing is rendered from its clips', async () => {
+  const track = recorder.writeTrack(createSine(), {slots: FOUR_EFFECTS});
+
+  const {left} = await exportTracks({
+    ...track,
+    frozenFilePath: recorder.createPath(),
+  });
+
+  expect(measureMaxDifference(left, (await exportTracks(track)).left)).toBe(0);
+});
+
 test.each(['reverb', 'delay'])(
   'the %s tail rings out before the file ends',
   async effectType => {
     const {left} = await exportTracks(
-      createTrackOf(createNoise(), {slots: [{effectType}]}),
+      recorder.writeTrack(createNoise(), {slots: [{effectType}]}),
     );
 
     expect(measurePeakDb(sliceSeconds(left, 1.05))).toBeGreaterThan(-40);
@@ -117,7 +125,7 @@ test('a mix far above full scale is limited without flattening a peak', async ()
   );
 
   const {left} = await exportTracks(
-    ...range(8).map(index => createTrackOf(swell, {index, volume: 1.5})),
+    ...range(8).map(index => recorder.writeTrack(swell, {index, volume: 1.5})),
   );
 
   expect(measurePeak(left)).toBeCloseTo(0.99, 2);
@@ -128,8 +136,8 @@ test('a muted track adds neither sound nor length', async () => {
   const sine = createSine();
 
   const {left} = await exportTracks(
-    createTrackOf(sine),
-    createTrackOf(createNoise({seconds: 2}), {index: 1, isMuted: true}),
+    recorder.writeTrack(sine),
+    recorder.writeTrack(createNoise({seconds: 2}), {index: 1, isMuted: true}),
   );
 
   expect(measureMaxDifference(left, sine)).toBeLessThan(PCM24_STEP);
@@ -163,7 +171,7 @@ test('playback is unaffected by a running export, and cancelling removes the par
   const noise = createNoise();
 
   const {left} = await recorder.playProject(
-    createProject([createTrackOf(noise)]),
+    createProject([recorder.writeTrack(noise)]),
     1,
   );
   controller.abort();

@@ -9,7 +9,7 @@ import {
   measurePeakDb,
   measureToneDb,
 } from '../support/measurements';
-import {createNoise, createSine} from '../support/signals';
+import {createSine} from '../support/signals';
 import {createRecorder} from './support/recorder';
 
 const DECODER_CHUNK_FRAMES = 1152;
@@ -138,15 +138,21 @@ test('samples beyond full scale are clamped, and NaN becomes silence', async () 
 });
 
 describe('stereo detection', () => {
-  const center = createNoise({seed: 1});
-  const addSide = amplitude =>
-    createSine({amplitude}).map((sample, frame) => sample + center[frame]);
+  const center = createSine();
+  const addSide = frequencyHz =>
+    createSine({frequencyHz, amplitude: 0.015}).map(
+      (sample, frame) => sample + center[frame],
+    );
 
   test.each([
     ['mono', false, [center]],
     ['identical channels', false, [center, center]],
-    ['identical channels with coding noise', false, [center, addSide(0.003)]],
-    ['a narrow stereo mix', true, [center, addSide(0.03)]],
+    [
+      'identical channels with coding noise in the treble',
+      false,
+      [center, addSide(8000)],
+    ],
+    ['a narrow stereo mix', true, [center, addSide(500)]],
   ])('%s gives isStereo %s', async (_, isStereo, channels) => {
     expect((await importChannels(channels)).isStereo).toBe(isStereo);
   });

@@ -29,9 +29,6 @@ beforeEach(() => {
 });
 afterEach(() => recorder.close());
 
-const createTrackOf = (signal, fields) =>
-  createTrack({clips: [recorder.writeClip(signal)], ...fields});
-
 const playClips = (clips, seconds = 1) =>
   recorder.playProject(createProject([createTrack({clips})]), seconds);
 
@@ -77,7 +74,7 @@ describe('mixing', () => {
     [{pan: 1}, [0, 0.25]],
     [{isMuted: true}, [0, 0]],
   ])('a track with %j scales 0.25 to %j', async (mix, expected) => {
-    const track = createTrackOf(createSilence().fill(0.25), mix);
+    const track = recorder.writeTrack(createSilence().fill(0.25), mix);
 
     const {left, right} = await recorder.playProject(
       createProject([track]),
@@ -143,7 +140,7 @@ describe('transport', () => {
   const noise = createNoise({seconds: 2});
   const playNoise = (seconds, startFrame) =>
     recorder.playProject(
-      createProject([createTrackOf(noise)]),
+      createProject([recorder.writeTrack(noise)]),
       seconds,
       startFrame,
     );
@@ -284,7 +281,7 @@ describe('changes during playback', () => {
       0.25,
     ],
   ])('%s applies without a click', async (_, applyChange, expectedPeak) => {
-    const track = createTrackOf(createSine({seconds: 2}));
+    const track = recorder.writeTrack(createSine({seconds: 2}));
     const before = await recorder.playProject(createProject([track]), 0.301);
     await applyChange(track);
 

@@ -11,7 +11,7 @@ import {runExportJob, runFreezeJob} from '../../../src/services/audio/jobs';
 import {pumpAudio} from '../../support/pumpAudio';
 import {createSilence} from '../../support/signals';
 import {waitUntil} from '../../support/waitUntil';
-import {createClip} from './project';
+import {createClip, createTrack} from './project';
 
 const POLL_INTERVAL_MS = 2;
 
@@ -38,6 +38,21 @@ export const createRecorder = ({sampleRateHz} = {}) => {
     return getEvents(name)[0];
   };
 
+  /** Writes a mono signal, or one per channel, to a file and returns a clip of all of it. */
+  const writeClip = (
+    signal,
+    {sampleRateHz: fileRateHz = DEFAULT_SAMPLE_RATE_HZ, ...fields} = {},
+  ) => {
+    const channels = [signal].flat();
+    const filePath = createPath();
+    writeWavFile(filePath, {channels, sampleRateHz: fileRateHz});
+    return createClip({
+      filePath,
+      lengthSamples: channels[0].length,
+      ...fields,
+    });
+  };
+
   return {
     ...core,
     directory,
@@ -46,6 +61,7 @@ export const createRecorder = ({sampleRateHz} = {}) => {
     pumpSilence,
     getEvents,
     waitForEvent,
+    writeClip,
 
     createTake: fields => ({
       trackIndex: 0,
@@ -54,20 +70,8 @@ export const createRecorder = ({sampleRateHz} = {}) => {
       ...fields,
     }),
 
-    /** Writes a mono signal, or one per channel, to a file and returns a clip of all of it. */
-    writeClip: (
-      signal,
-      {sampleRateHz: fileRateHz = DEFAULT_SAMPLE_RATE_HZ, ...fields} = {},
-    ) => {
-      const channels = [signal].flat();
-      const filePath = createPath();
-      writeWavFile(filePath, {channels, sampleRateHz: fileRateHz});
-      return createClip({
-        filePath,
-        lengthSamples: channels[0].length,
-        ...fields,
-      });
-    },
+    writeTrack: (signal, fields) =>
+      createTrack({clips: [writeClip(signal)], ...fields}),
 
     playProject: async (project, seconds, startFrame = 0) => {
       await audio.setProject(project);

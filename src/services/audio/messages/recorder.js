@@ -13,6 +13,7 @@ import {concatMessages, encodeChain} from './chainEncoding';
  *   isMuted         The result of mute and solo together.
  *   chain           {chainId, mic, slots}, as for `setChain`.
  *   frozenFilePath  A file from `freeze` that plays instead of the clips and the chain, or null.
+ *                   If it cannot be opened, they play.
  * Clip     {filePath, startSample, lengthSamples, offsetSamples, gain, fades}
  *   File frame `offsetSamples` plays at timeline frame `startSample`. Overlapping clips are summed.
  * Fade     {direction, offsetSamples, lengthSamples}
@@ -318,8 +319,8 @@ export const events = {
   }),
 
   /**
-   * Playback, a freeze or an export used silence for all or part of a file. Sent once per file and
-   * run. `code` is 'fileMissing', 'fileDamaged' or 'sampleRateMismatch'.
+   * Playback, a freeze or an export could not read all or part of a file, which plays as silence.
+   * Sent once per file and run. `code` is 'fileMissing', 'fileDamaged' or 'sampleRateMismatch'.
    */
   fileUnavailable: ({strings: [code, filePath]}) => ({code, filePath}),
 
