@@ -65,7 +65,7 @@ const Sheet = ({isOpen, title, onClose, children}) => {
                 <Text variant="heading" role="heading" style={styles.title}>
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" onPress={dismissModal} />
+                <IconButton icon="close" label="Close" onPress={onClose} />
               </Row>
               {children}
             </View>
