@@ -55,7 +55,7 @@ const InputSection = () => {
         onChange={selectSource}
       />
       <Text variant="caption">
-        {DESCRIPTIONS[activeInput] ?? 'The app has no microphone access.'}
+        {DESCRIPTIONS[activeInput] ?? 'The app is not listening.'}
       </Text>
       {inputSource === 'file' && (
         <PanelRow label={inputFile.name}>

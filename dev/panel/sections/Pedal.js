@@ -28,6 +28,11 @@ const Pedal = ({sendBytes}) => {
   const sendMessage = (status, ...data) =>
     sendBytes([status + settings.pedalChannel - 1, ...data]);
 
+  const createHoldHandlers = (pressStatus, releaseStatus, number) => ({
+    onPressIn: () => sendMessage(pressStatus, number, MAX_VALUE),
+    onPressOut: () => sendMessage(releaseStatus, number, 0),
+  });
+
   const toggleLatch = () => {
     const isLatched = !settings.isLatched;
     panelSettings.setValues({isLatched});
@@ -50,12 +55,11 @@ const Pedal = ({sendBytes}) => {
           title="Momentary"
           numberName="momentaryNumber"
           numberLabel="CC"
-          onPressIn={() =>
-            sendMessage(CONTROL_CHANGE, settings.momentaryNumber, MAX_VALUE)
-          }
-          onPressOut={() =>
-            sendMessage(CONTROL_CHANGE, settings.momentaryNumber, 0)
-          }
+          {...createHoldHandlers(
+            CONTROL_CHANGE,
+            CONTROL_CHANGE,
+            settings.momentaryNumber,
+          )}
         />
         <PedalSwitch
           title="Latching"
@@ -76,8 +80,7 @@ const Pedal = ({sendBytes}) => {
           title="Note"
           numberName="noteNumber"
           numberLabel="Number"
-          onPressIn={() => sendMessage(NOTE_ON, settings.noteNumber, MAX_VALUE)}
-          onPressOut={() => sendMessage(NOTE_OFF, settings.noteNumber, 0)}
+          {...createHoldHandlers(NOTE_ON, NOTE_OFF, settings.noteNumber)}
         />
         <PedalSwitch
           title="Program"
