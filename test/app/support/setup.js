@@ -1,6 +1,6 @@
 import {configure} from '@testing-library/react-native';
 
-configure({asyncUtilTimeout: 20000});
+configure({asyncUtilTimeout: 10000});
 
 const ignoreConsoleMessages = (method, pattern) => {
   const printMessage = console[method];

@@ -29,13 +29,15 @@ const Slider = ({
       {definition.label}
     </Text>
     <View aria-hidden style={styles.track}>
+      {/* The library reads a value of 0 as unset, so its range starts at 0. */}
       <NativeSlider
-        minimumValue={definition.min}
-        maximumValue={definition.max}
+        maximumValue={definition.max - definition.min}
         step={definition.step}
-        value={value}
+        value={value - definition.min}
         disabled={disabled}
-        onValueChange={nextValue => onChange(snapToStep(definition, nextValue))}
+        onValueChange={offset =>
+          onChange(snapToStep(definition, definition.min + offset))
+        }
         minimumTrackTintColor={colors.accentLight}
         maximumTrackTintColor={colors.controlBorder}
         thumbTintColor={colors.heading}

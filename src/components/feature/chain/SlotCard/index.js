@@ -35,33 +35,38 @@ const SlotCard = ({slot, isLocked, onPick, onEdit, onToggle, onUnlock}) => {
             <Text color="textMuted">{slotNumber} </Text>
             {name}
           </Text>
-          <Text variant="caption">
+          <Text variant="caption" style={styles.summary}>
             {effect ? summarizeSlot(slot) : 'Add an effect'}
           </Text>
         </View>
       </Touchable>
-      <View style={styles.controls}>
-        {isLocked && (
-          <Chip
-            icon="lock"
-            title="Unlock"
-            label={`Unlock ${name}`}
-            onPress={onUnlock}
+      {isLocked && (
+        <Chip
+          icon="lock"
+          title="Unlock"
+          label={`Unlock ${name}`}
+          onPress={onUnlock}
+          style={styles.topControl}
+        />
+      )}
+      {isEditable && (
+        <>
+          <Toggle
+            label={name}
+            value={isActive}
+            onChange={onToggle}
+            style={styles.topControl}
           />
-        )}
-        {isEditable && (
-          <>
-            <IconButton
-              icon="tune-variant"
-              label={`Edit ${name}`}
-              color="textMuted"
-              size={38}
-              onPress={onEdit}
-            />
-            <Toggle label={name} value={isActive} onChange={onToggle} />
-          </>
-        )}
-      </View>
+          <IconButton
+            icon="tune-variant"
+            label={`Edit ${name}`}
+            color="textMuted"
+            size={38}
+            onPress={onEdit}
+            style={styles.editButton}
+          />
+        </>
+      )}
     </Card>
   );
 };

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  card: {flex: 1, padding: 0},
+  card: {flex: 1, minHeight: 100, padding: 0},
   body: {
     flexGrow: 1,
     justifyContent: 'space-between',
@@ -10,10 +10,12 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  controls: {
+  summary: {paddingRight: spacing.xl},
+  topControl: {position: 'absolute', top: spacing.xs, right: 10},
+  editButton: {
     position: 'absolute',
-    top: spacing.xs,
-    right: 10,
-    flexDirection: 'row',
+    right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
   },
 });

@@ -35,7 +35,7 @@ const LatencyChip = () => {
   return (
     <>
       <Chip
-        icon="circle-medium"
+        icon="record"
         iconColor={RATING_COLORS[rateLatency(totalMs)]}
         title={totalText}
         label={`Round-trip delay: ${totalText}`}
