@@ -63,12 +63,8 @@ export const readWavFile = filePath => {
 
 export const writeWavFile = (filePath, {channels, sampleRateHz}) => {
   const wav = new WaveFile();
-  wav.fromScratch(
-    channels.length,
-    sampleRateHz,
-    '32f',
-    interleaveChannels(channels),
-  );
+  wav.fromScratch(channels.length, sampleRateHz, '32f', []);
+  wav.data.samples = new Uint8Array(interleaveChannels(channels).buffer);
   wav.fmt.chunkSize = FLOAT_FORMAT_CHUNK_BYTES;
   fs.writeFileSync(filePath, wav.toBuffer());
 };
