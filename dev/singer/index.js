@@ -17,7 +17,7 @@ const DEFAULT_OPTIONS = {
   vibratoHz: 5.5,
   // Gain of the first harmonic; -Infinity removes it.
   fundamentalDb: 0,
-  // Amplitude of the aspiration noise relative to the harmonics.
+  // Amplitude of the aspiration noise relative to the fundamental.
   breathiness: 0,
   seed: 1,
 };
@@ -73,7 +73,7 @@ export const synthesizeSinger = ({
   const options = resolveOptions({
     voiceType: 'alto',
     vibratoCents: 18,
-    breathiness: 0.04,
+    breathiness: 0.1,
     ...overrides,
   });
   const segments = splitIntoSegments(

@@ -64,11 +64,11 @@ const renderGlottalSource = (notes, options) => {
         sampleRateHz / (pitchHz * 2 ** ((vibratoCents * vibrato) / 1200));
       phase = (phase + (2 * Math.PI) / periodFrames) % (2 * Math.PI);
       const excitation =
-        sumHarmonics(phase, harmonicCount) -
-        fundamentalCut * Math.cos(phase) +
-        breathiness * Math.sqrt(periodFrames) * getNoise();
+        sumHarmonics(phase, harmonicCount) - fundamentalCut * Math.cos(phase);
       sample += lowPassCoefficient * (excitation - sample);
-      return sample;
+      const fundamentalLevel =
+        SOURCE_CUTOFF_HZ / Math.hypot(SOURCE_CUTOFF_HZ, pitchHz);
+      return sample + breathiness * fundamentalLevel * getNoise();
     },
   );
 };
@@ -79,7 +79,12 @@ const applyFormants = (source, notes, {sampleRateHz, formantScale}) =>
     const trackHz = createTrack(
       notes,
       sampleRateHz,
-      ({vowel = 'a'}) => VOWEL_FORMANTS_HZ[vowel][formantIndex] * formantScale,
+      // On a high note, a singer raises the formant to the fundamental.
+      ({vowel = 'a', pitchHz}) =>
+        Math.max(
+          pitchHz,
+          VOWEL_FORMANTS_HZ[vowel][formantIndex] * formantScale,
+        ),
     );
     return samples.map(
       (sample, frame) =>
