@@ -1,5 +1,6 @@
 import {resolveEngineMic} from './mics';
 import {getNoteMask} from './music';
+import {sortByProcessingOrder} from './processingOrder';
 
 const MS_PER_MINUTE = 60000;
 
@@ -25,7 +26,7 @@ const resolveParams = ({key, scale, sync, ...params}, bpm) => ({
 
 /** Converts stored slots to the core's form. An empty or locked slot becomes null. */
 export const resolveEngineSlots = (slots, {bpm, unlockedEffectTypes}) =>
-  slots.map(({effectType, bypass, params}) =>
+  sortByProcessingOrder(slots).map(({effectType, bypass, params}) =>
     unlockedEffectTypes.includes(effectType)
       ? {effectType, bypass, params: resolveParams(params, bpm)}
       : null,

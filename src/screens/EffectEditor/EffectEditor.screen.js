@@ -17,6 +17,7 @@ import SlotKeyPicker from '../../components/feature/editor/SlotKeyPicker';
 import {isEffectLocked, SLOT_COUNT} from '../../domain/chain';
 import {getEffect} from '../../domain/effects';
 import {hasKeyParams} from '../../domain/engineChain';
+import {sortByProcessingOrder} from '../../domain/processingOrder';
 import {getEffectProductId} from '../../domain/products';
 import useChain from '../../hooks/useChain';
 import useOpenStore from '../../hooks/useOpenStore';
@@ -67,6 +68,8 @@ const EffectEditorScreen = ({navigation, route}) => {
 
   const editSlot = edit => editChain({...edit, index: slot.index});
   const setParam = (name, value) => editSlot({type: 'setParam', name, value});
+  const isProcessedEarlier =
+    sortByProcessingOrder(chain.slots).indexOf(slot) < slot.index;
   const Controls = effectType === 'eq' ? EqControls : ParamKnobs;
 
   return (
@@ -87,7 +90,7 @@ const EffectEditorScreen = ({navigation, route}) => {
         />
       }>
       <Text color="textMuted">{effect.description}</Text>
-      {!trackId && <EffectDisplay slot={slot} />}
+      {!trackId && <EffectDisplay slot={slot} slots={chain.slots} />}
       <Controls slot={slot} onChange={setParam} />
       <ParamChoices slot={slot} onChange={setParam} />
       {hasKeyParams(slot) && (
@@ -101,6 +104,12 @@ const EffectEditorScreen = ({navigation, route}) => {
           value={slot.index}
           onChange={toIndex => editSlot({type: 'moveSlot', toIndex})}
         />
+        {isProcessedEarlier && (
+          <Text variant="caption">
+            {effect.name} needs a single voice, so it runs just before Choir and
+            shapes every harmony.
+          </Text>
+        )}
       </Section>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import {sortByProcessingOrder} from '../../../../domain/processingOrder';
 import {Card} from '../../../common';
 import PitchTrace from '../PitchTrace';
 import SlotMeter from '../SlotMeter';
@@ -32,11 +33,14 @@ const DISPLAYS_BY_EFFECT_TYPE = {
 };
 
 /** Shows what a slot of the live chain is doing, for the effects that report it. */
-const EffectDisplay = ({slot}) => {
+const EffectDisplay = ({slot, slots}) => {
   const {Component, ...props} = DISPLAYS_BY_EFFECT_TYPE[slot.effectType] ?? {};
   return Component ? (
     <Card>
-      <Component slot={slot} {...props} />
+      <Component
+        meterIndex={sortByProcessingOrder(slots).indexOf(slot)}
+        {...props}
+      />
     </Card>
   ) : null;
 };

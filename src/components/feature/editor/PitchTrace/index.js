@@ -30,13 +30,13 @@ const getNoteRange = notes => {
 };
 
 /** The last three seconds of sung pitch, and of the pitch that the effect puts out. */
-const PitchTrace = ({slot, outputTitle}) => {
+const PitchTrace = ({meterIndex, outputTitle}) => {
   const [width, onLayout] = useLayoutWidth();
   const [points, setPoints] = useState(() =>
     Array(POINT_COUNT).fill([null, null]),
   );
   useAudioEvent('level', ({slotMeters}) => {
-    const {inputPitchHz, outputPitchHz} = slotMeters[slot.index];
+    const {inputPitchHz, outputPitchHz} = slotMeters[meterIndex];
     setPoints(previous => [
       ...previous.slice(1),
       [inputPitchHz, outputPitchHz].map(convertToNote),

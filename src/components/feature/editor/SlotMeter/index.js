@@ -11,10 +11,10 @@ import {createRangeProps} from '../../../common/core/accessibility';
 import styles from './style';
 
 /** Shows one `field` of a slot's meter. `definition` is as in domain/parameters. */
-const SlotMeter = ({slot, field, definition}) => {
+const SlotMeter = ({meterIndex, field, definition}) => {
   const [value, setValue] = useState(definition.min);
   useAudioEvent('level', ({slotMeters}) =>
-    setValue(snapToStep(definition, slotMeters[slot.index][field])),
+    setValue(snapToStep(definition, slotMeters[meterIndex][field])),
   );
   const valueText = formatValue(definition, value);
 
