@@ -241,8 +241,23 @@ describe('transport', () => {
 
 describe('changes during playback', () => {
   const setTrack = track => recorder.audio.setProject(createProject([track]));
+  let output;
+
+  const captureOutput = async seconds => {
+    output = concatSignals(output, (await recorder.pumpSilence(seconds)).left);
+  };
 
   test.each([
+    [
+      'three seeks within one fade',
+      async () => {
+        for (const positionFrame of [1000, 2000, 3000]) {
+          await recorder.audio.seek({positionFrame});
+          await captureOutput(0.003);
+        }
+      },
+      0.25,
+    ],
     ['a stop', () => recorder.audio.stopTransport(), 0],
     ['a seek', () => recorder.audio.seek({positionFrame: 1234}), 0.25],
     [
@@ -282,15 +297,13 @@ describe('changes during playback', () => {
     ],
   ])('%s applies without a click', async (_, applyChange, expectedPeak) => {
     const track = recorder.writeTrack(createSine({seconds: 2}));
-    const before = await recorder.playProject(createProject([track]), 0.301);
+    output = (await recorder.playProject(createProject([track]), 0.301)).left;
+
     await applyChange(track);
+    await captureOutput(0.7);
 
-    const after = await recorder.pumpSilence(0.7);
-
-    expect(
-      measureMaxSecondDifference(concatSignals(before.left, after.left)),
-    ).toBeLessThan(MAX_CLICK);
-    expect(measurePeak(sliceSeconds(after.left, 0.3))).toBeCloseTo(
+    expect(measureMaxSecondDifference(output)).toBeLessThan(MAX_CLICK);
+    expect(measurePeak(sliceSeconds(output, 0.61))).toBeCloseTo(
       expectedPeak,
       3,
     );
