@@ -7,6 +7,7 @@ import {
   measureMaxDifference,
   measureMaxSecondDifference,
   measurePeak,
+  measurePeakDb,
   measureRmsDb,
 } from '../support/measurements';
 import {renderChain} from '../support/renderChain';
@@ -175,6 +176,22 @@ test('a new chain changes the output within two 64-frame blocks', async () => {
     [{effectType: 'delay', params: {mix: 100}}],
   );
   expect(measureMaxDifference(left, input)).toBeGreaterThan(0.002);
+});
+
+test('two compressed chains keep their level while they crossfade', async () => {
+  const slots = [
+    {
+      effectType: 'compressor',
+      params: {threshold: -40, ratio: 10, attack: 1, makeup: 20},
+    },
+  ];
+  const {left} = await renderSwitch(sine, CHANGE_FRAME, slots, slots, {
+    chainId: 'other',
+  });
+  expect(
+    measurePeakDb(sliceSeconds(left, 0.5)) -
+      measurePeakDb(sliceSeconds(left, 0.3, 0.5)),
+  ).toBeLessThan(1);
 });
 
 test('sending the same chain again changes nothing', async () => {

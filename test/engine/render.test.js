@@ -102,8 +102,9 @@ describe('readWavFile', () => {
 
   test('reads float samples under an extensible header', () => {
     const wav = new WaveFile();
-    // More than two channels give the extensible header.
+    // wavefile writes the extensible fields only for more than two channels.
     wav.fromScratch(3, 48000, '32', [0, 0, 0]);
+    wav.fmt.audioFormat = 0xfffe;
     wav.fmt.subformat[0] = 3;
     wav.data.samples = new Uint8Array(Float32Array.of(0.5, -1, 2).buffer);
     expect(readBack(wav)).toEqual([[0.5], [-1], [2]]);
