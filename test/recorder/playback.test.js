@@ -195,8 +195,9 @@ describe('transport', () => {
       region: {startFrame: 0, endFrame: 96000},
     });
     await playNoise(1);
-    recorder.process(createSilence({seconds: 20}));
-    await recorder.pumpSilence(19);
+    recorder.process(createSilence({seconds: 3}));
+    // Each paced step recovers a third of the playback buffer, so this catches up.
+    await recorder.pumpSilence(8);
 
     const {left} = await recorder.pumpSilence(1);
 
