@@ -28,8 +28,8 @@ export const PRODUCTS = [
     group: 'mics',
     name: 'Mic modeling',
     icon: 'microphone',
-    tagline: 'Twenty studio microphones',
-    description: 'Twenty studio microphones, live and on every take.',
+    description:
+      'Twenty classic and modern studio microphones, live and on every take.',
   },
   {
     id: PRODUCT_IDS.recorder,
