@@ -1,5 +1,32 @@
+import {createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
+import {CLICK_VOLUME} from '../../../domain/metronome';
+import {warmUpSettingsSchema} from '../../../domain/warmUps';
 
-export const storedToolsSchema = z.object({});
+export const storedToolsSchema = z.object({
+  clickVolume: z
+    .int()
+    .min(CLICK_VOLUME.min)
+    .max(CLICK_VOLUME.max)
+    .catch(CLICK_VOLUME.default),
+  warmUpSettings: warmUpSettingsSchema.catch(warmUpSettingsSchema.parse({})),
+});
 
-export default (state = {}) => state;
+const toolsSlice = createSlice({
+  name: 'tools',
+  initialState: {
+    ...storedToolsSchema.parse({}),
+    isMetronomeOn: false,
+    isWarmUpOn: false,
+  },
+  reducers: {
+    toolsChanged: (state, {payload: changes}) => ({...state, ...changes}),
+    warmUpEdited: (state, {payload: changes}) => {
+      Object.assign(state.warmUpSettings, changes);
+    },
+  },
+});
+
+export const {toolsChanged, warmUpEdited} = toolsSlice.actions;
+
+export default toolsSlice.reducer;

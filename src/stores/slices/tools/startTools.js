@@ -1,1 +1,56 @@
-export const startTools = () => async () => {};
+import {createSelector} from '@reduxjs/toolkit';
+import {CLICK_VOLUME} from '../../../domain/metronome';
+import {listWarmUpTones} from '../../../domain/warmUps';
+import {addCleanup, observeState} from '../../lifecycle';
+import {audioActivityChanged} from '../audio';
+import {
+  selectClickVolume,
+  selectIsMetronomeOn,
+  selectIsWarmUpOn,
+  selectMetronomeTempo,
+  selectWarmUpPlan,
+} from './selectors';
+import {stopTools} from './thunks';
+import {toolsChanged} from '.';
+
+const selectMetronomeOptions = createSelector(
+  [selectIsMetronomeOn, selectMetronomeTempo, selectClickVolume],
+  (isEnabled, tempo, volume) => ({
+    isEnabled,
+    ...tempo,
+    gain: volume / CLICK_VOLUME.max,
+  }),
+);
+
+const selectRunningPlan = state =>
+  selectIsWarmUpOn(state) ? selectWarmUpPlan(state) : null;
+
+const selectActivityMode = state =>
+  selectIsMetronomeOn(state) || selectIsWarmUpOn(state) ? 'playback' : 'none';
+
+export const startTools =
+  () =>
+  async (dispatch, getState, {audio}) => {
+    dispatch(
+      addCleanup(
+        audio.on('toolsInterrupted', () => dispatch(stopTools())),
+        audio.on('tonesFinished', () =>
+          dispatch(toolsChanged({isWarmUpOn: false})),
+        ),
+      ),
+    );
+    dispatch(
+      observeState(selectActivityMode, mode =>
+        dispatch(audioActivityChanged({source: 'tools', mode})),
+      ),
+    );
+    await dispatch(observeState(selectMetronomeOptions, audio.setMetronome));
+    // The core gets the whole warm-up at once, so it needs no JavaScript timer off screen.
+    await dispatch(
+      observeState(selectRunningPlan, plan =>
+        plan
+          ? audio.playTones({tones: listWarmUpTones(plan)})
+          : audio.stopTones(),
+      ),
+    );
+  };

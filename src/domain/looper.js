@@ -1,0 +1,54 @@
+import dropRightWhile from 'lodash/dropRightWhile';
+import findLast from 'lodash/findLast';
+
+// A loop is {bpm, beatsPerBar, lengthBars}, where lengthBars is null until the first take ends.
+//
+// A lane's `state` is 'empty', 'recording', 'playing', 'overdubbing' or 'stopped'. Each pass adds a
+// version, {filePath, status, peaks}, whose file holds the whole lane up to that pass. Its `status`
+// is 'recording', 'saving', 'saved' or 'failed'. A cleared lane keeps its versions, for undo.
+
+export const LANE_COUNT = 4;
+
+export const MAX_LOOP_MINUTES = 2;
+
+export const createLane = index => ({
+  id: `lane-${index}`,
+  index,
+  state: 'empty',
+  volume: 1,
+  mute: false,
+  versions: [],
+});
+
+export const getLaneName = ({index}) => `Lane ${index + 1}`;
+
+export const isLaneEmpty = lane => lane.state === 'empty';
+
+export const isLaneRecording = lane =>
+  lane.state === 'recording' || lane.state === 'overdubbing';
+
+export const isLaneRunning = lane =>
+  lane.state === 'playing' || isLaneRecording(lane);
+
+/** Returns the longest loop that a first take at `tempo` can make. */
+export const getMaxLoopLength = tempo => ({
+  ...tempo,
+  lengthBars: Math.floor((MAX_LOOP_MINUTES * tempo.bpm) / tempo.beatsPerBar),
+});
+
+/** Returns the versions left by undoing the lane's clear or last overdub, or [] if none can be. */
+export const getVersionsAfterUndo = (lane, loop) =>
+  loop?.lengthBars
+    ? dropRightWhile(
+        isLaneEmpty(lane) ? lane.versions : lane.versions.slice(0, -1),
+        {status: 'failed'},
+      )
+    : [];
+
+/** Returns the lane as the next launch must find it: at rest, on its newest complete file. */
+export const createStoredLane = ({versions, ...lane}, loop) => {
+  const version = !isLaneEmpty(lane) && findLast(versions, {status: 'saved'});
+  return version
+    ? {...lane, state: 'stopped', filePath: version.filePath, loop}
+    : {...lane, state: 'empty', filePath: null, loop: null};
+};
