@@ -1,1 +1,82 @@
-export const startMidi = () => async () => {};
+import memoize from 'lodash/memoize';
+import {createMidiParser} from '../../../domain/midi/parser';
+import {
+  detectKindFromSecondPress,
+  getControlKey,
+  isPress,
+} from '../../../domain/midi/pedals';
+import {getMidiTarget} from '../../../domain/midi/targets';
+import {addCleanup, observeState} from '../../lifecycle';
+import {createLearnSession} from './createLearnSession';
+import {createTargetDriver} from './createTargetDriver';
+import {finishLearn, loadMappings, saveMapping} from './thunks';
+import {midiDevicesChanged, selectMappingForControl} from '.';
+
+export const startMidi =
+  () =>
+  async (dispatch, getState, {audio}) => {
+    const targetDriver = createTargetDriver(dispatch);
+    // One parser for each device ID, because running status belongs to a device.
+    const getDeviceParser = memoize(createMidiParser);
+    const lastValuesByControl = new Map();
+    let learnSession = null;
+
+    const setLearnTarget = targetId => {
+      learnSession?.stopListening();
+      learnSession =
+        targetId &&
+        createLearnSession(getMidiTarget(targetId), (control, pedalKind) =>
+          dispatch(finishLearn(control, pedalKind)),
+        );
+    };
+
+    const applyMapping = (mapping, value, previousValue) => {
+      const target = getMidiTarget(mapping.target);
+      if (target.knob) {
+        targetDriver.turnKnob(target.knob, value);
+        return;
+      }
+      if (isPress(mapping.pedalKind, value, previousValue)) {
+        targetDriver.pressSwitch(target);
+      }
+      if (mapping.pedalKind === null && previousValue !== undefined) {
+        dispatch(
+          saveMapping({
+            ...mapping,
+            pedalKind: detectKindFromSecondPress(previousValue, value),
+          }),
+        );
+      }
+    };
+
+    const handleEvent = event => {
+      const previousValue = lastValuesByControl.get(getControlKey(event));
+      lastValuesByControl.set(getControlKey(event), event.value);
+      const mapping = selectMappingForControl(getState(), event);
+      if (learnSession) {
+        learnSession.handleEvent(event);
+      } else if (mapping) {
+        applyMapping(mapping, event.value, previousValue);
+      }
+    };
+
+    // A replugged device starts with its switches reset.
+    const handleDevicesChange = ({devices}) => {
+      lastValuesByControl.clear();
+      dispatch(midiDevicesChanged(devices));
+    };
+
+    await dispatch(loadMappings());
+    dispatch(observeState(state => state.midi.learnTargetId, setLearnTarget));
+    dispatch(
+      addCleanup(
+        audio.on('midi', ({deviceId, bytes}) =>
+          getDeviceParser(deviceId)(bytes).forEach(handleEvent),
+        ),
+        audio.on('midiDevicesChanged', handleDevicesChange),
+        targetDriver.cancelPending,
+        () => setLearnTarget(null),
+      ),
+    );
+    dispatch(midiDevicesChanged(await audio.listMidiDevices()));
+  };
