@@ -34,6 +34,9 @@ export const adjustValue = (definition, value, direction) => {
 export const formatNumber = (value, {isSigned = false} = {}) =>
   `${isSigned && value > 0 ? '+' : ''}${round(value, 2)}`.replace('-', '−');
 
+export const formatCount = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
 export const formatValue = ({unit = '', min}, value) => {
   if (unit === 'Hz' && value >= 1000) {
     return `${round(value / 1000, 1)} kHz`;

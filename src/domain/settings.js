@@ -13,6 +13,15 @@ export const INPUT_GAIN = {
   step: 1,
 };
 
+export const RECORDING_OFFSET = {
+  label: 'Offset',
+  unit: 'ms',
+  min: -100,
+  max: 400,
+  default: 0,
+  step: 1,
+};
+
 export const TEMPO = {
   label: 'Tempo',
   unit: 'BPM',

@@ -1,9 +1,6 @@
 import {getEffect} from './effects';
 import {formatKey} from './music';
-import {formatValue} from './parameters';
-
-const formatCount = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
+import {formatCount, formatValue} from './parameters';
 
 const countActiveBands = params =>
   Object.entries(params).filter(

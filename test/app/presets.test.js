@@ -42,6 +42,7 @@ test('acceptance 3: a favorite restores a saved preset exactly', async () => {
   await saveAs('Warm');
   await pressControl('Actions for Warm');
   await pressControl(/^Assign to favorite 2/);
+  await pressControl('Close');
   await pressControl('Back');
   await pressControl('Favorite 3: Slapback');
   expect(setChain.mock.lastCall[0].slots).not.toEqual(expectedSlots);

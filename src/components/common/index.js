@@ -15,6 +15,7 @@ export {default as Knob} from './Knob';
 export {default as KnobGroup} from './Knob/KnobGroup';
 export {default as ListRow} from './ListRow';
 export {default as MiniTransport} from './MiniTransport';
+export {default as OptionSheet} from './OptionSheet';
 export {default as Pill} from './Pill';
 export {default as ResponseCurve} from './ResponseCurve';
 export {default as Row} from './Row';

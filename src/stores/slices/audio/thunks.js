@@ -1,5 +1,9 @@
 import isEqual from 'lodash/isEqual';
-import {isBluetoothRoute, isSpeakerRoute} from '../../../domain/route';
+import {
+  getRouteKey,
+  isBluetoothRoute,
+  isSpeakerRoute,
+} from '../../../domain/route';
 import {noticeShown} from '../../actions';
 import {settingsChanged} from '../settings';
 import {
@@ -34,6 +38,15 @@ export const setSourceMic = sourceMicId => (dispatch, getState) => {
     [selectRoute(state)?.input?.id]: sourceMicId,
   };
   dispatch(settingsChanged({sourceMicIds}));
+};
+
+export const setManualOffset = offsetMs => (dispatch, getState) => {
+  const state = getState();
+  const recordingOffsetsMs = {
+    ...state.settings.recordingOffsetsMs,
+    [getRouteKey(selectRoute(state))]: offsetMs,
+  };
+  dispatch(settingsChanged({recordingOffsetsMs}));
 };
 
 const findRecordingRefusal = async (state, files) => {
