@@ -1,5 +1,6 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import findLast from 'lodash/findLast';
+import {formatCount} from './recorder/messages';
 
 // A loop is {bpm, beatsPerBar, lengthBars}, where lengthBars is null until the first take ends.
 //
@@ -21,6 +22,9 @@ export const createLane = index => ({
 });
 
 export const getLaneName = ({index}) => `Lane ${index + 1}`;
+
+export const formatLoop = ({bpm, lengthBars}) =>
+  lengthBars ? `${formatCount(lengthBars, 'bar')} · ${bpm} BPM` : `${bpm} BPM`;
 
 export const isLaneEmpty = lane => lane.state === 'empty';
 

@@ -1,3 +1,4 @@
+import findKey from 'lodash/findKey';
 import range from 'lodash/range';
 import {Midi} from 'tonal';
 import {z} from 'zod';
@@ -8,14 +9,14 @@ import {KEY_NAMES, SEMITONES_PER_OCTAVE} from './music';
 
 export {WARM_UP_PATTERNS};
 
-export const VOICE_RANGES = [
-  {name: 'Bass', lowNote: 40, highNote: 64},
-  {name: 'Baritone', lowNote: 43, highNote: 67},
-  {name: 'Tenor', lowNote: 48, highNote: 72},
-  {name: 'Alto', lowNote: 53, highNote: 77},
-  {name: 'Mezzo', lowNote: 57, highNote: 81},
-  {name: 'Soprano', lowNote: 60, highNote: 84},
-];
+export const NOTE_RANGES_BY_VOICE = {
+  Bass: {lowNote: 40, highNote: 64},
+  Baritone: {lowNote: 43, highNote: 67},
+  Tenor: {lowNote: 48, highNote: 69},
+  Alto: {lowNote: 53, highNote: 74},
+  Mezzo: {lowNote: 57, highNote: 77},
+  Soprano: {lowNote: 60, highNote: 81},
+};
 
 export const NOTE_LIMITS = {min: 36, max: 88};
 
@@ -28,6 +29,8 @@ const CHORD_STEP_COUNT = 2;
 const LAST_NOTE_STEP_COUNT = 2;
 const REST_STEP_COUNT = 1;
 const CHORD_NOTE_GAIN = 0.4;
+// Wide enough for a light vibrato.
+const TOLERANCE_CENTS = 35;
 
 const noteSchema = z.int().min(NOTE_LIMITS.min).max(NOTE_LIMITS.max);
 
@@ -39,9 +42,12 @@ export const warmUpSettingsSchema = z.object({
   noteRange: z
     .object({lowNote: noteSchema, highNote: noteSchema})
     .refine(({lowNote, highNote}) => highNote - lowNote >= MIN_RANGE_SEMITONES)
-    .catch({lowNote: 48, highNote: 72}),
+    .catch(NOTE_RANGES_BY_VOICE.Tenor),
   speed: z.enum(Object.keys(STEP_SECONDS_BY_SPEED)).catch('medium'),
 });
+
+export const findVoiceName = noteRange =>
+  findKey(NOTE_RANGES_BY_VOICE, noteRange);
 
 // Moving one end of a range pushes the other, so that every pattern fits.
 
@@ -133,4 +139,13 @@ export const describeWarmUpStep = (
     noteIndex,
     targetNote: rootNotes[roundIndex] + semitones[noteIndex ?? 0],
   };
+};
+
+/** Returns 'inTune', 'flat' or 'sharp' for a result of describePitch. */
+export const comparePitch = ({midiNote, cents}, targetNote) => {
+  const offsetCents = (midiNote - targetNote) * 100 + cents;
+  if (Math.abs(offsetCents) <= TOLERANCE_CENTS) {
+    return 'inTune';
+  }
+  return offsetCents < 0 ? 'flat' : 'sharp';
 };

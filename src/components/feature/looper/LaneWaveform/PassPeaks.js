@@ -1,0 +1,36 @@
+import {useRef, useState} from 'react';
+import useAudioEvent from '../../../../hooks/useAudioEvent';
+import useHeardAudioEvent from '../../../../hooks/useHeardAudioEvent';
+import LoopPeaks from './LoopPeaks';
+
+const PEAK_COUNT = 96;
+
+/** Draws the input level behind the playhead while a pass records. */
+const PassPeaks = ({beatCount, width}) => {
+  const [peaks, setPeaks] = useState(() => Array(PEAK_COUNT).fill(0));
+  const inputPeak = useRef(0);
+  const lastIndex = useRef(null);
+
+  useAudioEvent('level', ({inputPeakDb}) => {
+    inputPeak.current = Math.max(inputPeak.current, 10 ** (inputPeakDb / 20));
+  });
+  useHeardAudioEvent('loopPosition', ({positionBeats}) => {
+    const index = Math.floor(((positionBeats / beatCount) % 1) * PEAK_COUNT);
+    if (index === lastIndex.current) {
+      return;
+    }
+    const previousIndex = lastIndex.current ?? index;
+    const peak = inputPeak.current;
+    lastIndex.current = index;
+    inputPeak.current = 0;
+    if (index < previousIndex) {
+      setPeaks(Array(PEAK_COUNT).fill(0));
+    } else if (previousIndex >= 0) {
+      setPeaks(previous => [...previous].fill(peak, previousIndex, index));
+    }
+  });
+
+  return <LoopPeaks peaks={peaks} width={width} color="danger" />;
+};
+
+export default PassPeaks;
