@@ -1,6 +1,6 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import findLast from 'lodash/findLast';
-import {formatCount} from './recorder/messages';
+import {formatCount} from './parameters';
 
 // A loop is {bpm, beatsPerBar, lengthBars}, where lengthBars is null until the first take ends.
 //

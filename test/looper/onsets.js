@@ -1,14 +1,13 @@
 import {countFrames, createSilence} from '../support/signals';
 
-const ONSET_THRESHOLD = 0.01;
 const MIN_GAP_FRAMES = 200;
 
 /** Returns the first frame of each sound that follows a gap. */
-export const findOnsetFrames = samples => {
+export const findOnsetFrames = (samples, threshold = 0.01) => {
   const onsetFrames = [];
   let lastSoundFrame = -Infinity;
   for (let frame = 0; frame < samples.length; frame++) {
-    if (samples[frame] > ONSET_THRESHOLD || samples[frame] < -ONSET_THRESHOLD) {
+    if (samples[frame] > threshold || samples[frame] < -threshold) {
       if (frame - lastSoundFrame > MIN_GAP_FRAMES) {
         onsetFrames.push(frame);
       }

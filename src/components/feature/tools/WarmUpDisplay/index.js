@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {formatMidiNote} from '../../../../domain/music';
-import {formatCount} from '../../../../domain/recorder/messages';
+import {formatCount} from '../../../../domain/parameters';
 import {formatTime} from '../../../../domain/recorder/timeline';
 import {
   describeWarmUpStep,
