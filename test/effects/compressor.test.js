@@ -1,6 +1,7 @@
 import {
   convertDbToGain,
   convertGainToDb,
+  measurePeakDb,
   measureToneDb,
 } from '../support/measurements';
 import {
@@ -109,6 +110,16 @@ test('the fastest settings do not distort a 65 Hz note', async () => {
   expect(measureToneDb(held, 3 * 65) - measureToneDb(held, 65)).toBeLessThan(
     -80,
   );
+});
+
+test('a new instance reaches its reduction in 20 ms, whatever the Attack', async () => {
+  const input = createSine({amplitude: convertDbToGain(-18)});
+  const {left} = await renderEffect(
+    'compressor',
+    {...BASE_PARAMS, attack: 100},
+    input,
+  );
+  expect(measurePeakDb(sliceSeconds(left, 0.02))).toBeCloseTo(-27, 1);
 });
 
 test('the meter shows the reduction without the make-up gain', async () => {
