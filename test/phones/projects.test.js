@@ -107,6 +107,12 @@ describe('the iOS project', () => {
     },
   );
 
+  test('explains the photo library, which react-native-share links to', () => {
+    expect(readPlist('Info.plist').NSPhotoLibraryUsageDescription).toMatch(
+      /never opens your photos/,
+    );
+  });
+
   test('keeps audio running in the background', () => {
     expect(readPlist('Info.plist').UIBackgroundModes).toEqual(['audio']);
   });
