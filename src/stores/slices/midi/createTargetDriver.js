@@ -33,6 +33,7 @@ export const createTargetDriver = dispatch => {
         dispatch(pressSwitchTarget(target));
       }
     },
+    flushPending: applyKnobValues.flush,
     cancelPending: applyKnobValues.cancel,
   };
 };

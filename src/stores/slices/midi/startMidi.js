@@ -60,6 +60,14 @@ export const startMidi =
       }
     };
 
+    const handlePacket = ({deviceId, bytes}) => {
+      getDeviceParser(deviceId)(bytes).forEach(handleEvent);
+      // Android suspends JavaScript timers off screen, which would hold back a knob's last value.
+      if (!getState().audio.isForeground) {
+        targetDriver.flushPending();
+      }
+    };
+
     // A replugged device starts with its switches reset.
     const handleDevicesChange = ({devices}) => {
       lastValuesByControl.clear();
@@ -70,9 +78,7 @@ export const startMidi =
     dispatch(observeState(state => state.midi.learnTargetId, setLearnTarget));
     dispatch(
       addCleanup(
-        audio.on('midi', ({deviceId, bytes}) =>
-          getDeviceParser(deviceId)(bytes).forEach(handleEvent),
-        ),
+        audio.on('midi', handlePacket),
         audio.on('midiDevicesChanged', handleDevicesChange),
         targetDriver.cancelPending,
         () => setLearnTarget(null),

@@ -1,7 +1,11 @@
 import {MAX_MIDI_VALUE} from '../../../domain/midi/parser';
 import {convertPositionToValue} from '../../../domain/parameters';
 import {chainEdited, noticeShown} from '../../actions';
-import {selectIsMonitoring, selectIsSpeakerOutput} from '../audio/selectors';
+import {
+  selectHasInput,
+  selectIsMonitoring,
+  selectIsSpeakerOutput,
+} from '../audio/selectors';
 import {selectLiveChain} from '../live/selectors';
 import {
   advanceLane,
@@ -27,7 +31,8 @@ const SPEAKER_NOTICE = {
 };
 
 const toggleMonitor = () => (dispatch, getState) => {
-  const monitorOn = !selectIsMonitoring(getState());
+  const monitorOn =
+    selectHasInput(getState()) && !selectIsMonitoring(getState());
   dispatch(
     monitorOn && selectIsSpeakerOutput(getState())
       ? noticeShown(SPEAKER_NOTICE)
