@@ -172,6 +172,22 @@ describe.each([
     expect(readWavFile(filePath).channels[0]).toHaveLength(frameCount);
   });
 
+  test('loopRecord saves its lane as a WAV', async () => {
+    const filePath = getPath('lane.wav');
+    const saved = getNextEvent('loopLaneSaved');
+    await audio.loopRecord({
+      laneIndex: 0,
+      filePath,
+      maxLength: {bpm: 240, beatsPerBar: 2, lengthBars: 8},
+    });
+    soundCard.process([createSine({seconds: 0.6})]);
+    await audio.stopLoopRecord();
+    await pumpTone();
+
+    expect(await saved).toMatchObject({filePath, errorCode: null});
+    expect(readWavFile(filePath).sampleRateHz).toBe(sampleRateHz);
+  });
+
   test('an M4A export of a centered track imports as not stereo', async () => {
     const mixPath = getPath('mix.m4a');
     await runExportJob(audio, {

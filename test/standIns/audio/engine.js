@@ -3,7 +3,7 @@ import {readWavFile, writeWavFile} from '../../../dev/render/wavFile';
 import {CORE_COMMANDS} from '../../../src/services/audio';
 import {createCodedError} from '../../../src/utils/errors';
 
-const JOB_FILE_FRAMES = 4800;
+const SHORT_FILE_FRAMES = 4800;
 const SLOT_METER_VALUE_COUNT = 16;
 const ROUTE_LOSS_NAMES = ['deviceRemoved', 'interrupted'];
 
@@ -19,6 +19,7 @@ export const createStandInEngine = () => {
   let positionFrame = 0;
   let isRunning = false;
   let recording = null;
+  let loopFilePath = null;
 
   const emit = (name, numbers, strings = []) =>
     events.push({name, numbers, strings});
@@ -68,8 +69,8 @@ export const createStandInEngine = () => {
   };
 
   const completeJob = ([jobId, sampleRateHz], [filePath]) => {
-    writeSilence(filePath, JOB_FILE_FRAMES, sampleRateHz);
-    emit('jobFinished', [jobId, JOB_FILE_FRAMES, 0]);
+    writeSilence(filePath, SHORT_FILE_FRAMES, sampleRateHz);
+    emit('jobFinished', [jobId, SHORT_FILE_FRAMES, 0]);
   };
 
   const openCodecJob = (numbers, strings) => {
@@ -102,6 +103,17 @@ export const createStandInEngine = () => {
     stopTransport: () => {
       stopTransport('requested');
       return [positionFrame];
+    },
+    loopRecord: (_, [filePath]) => {
+      loopFilePath = filePath;
+    },
+    stopLoopRecord: () => {
+      if (loopFilePath) {
+        writeSilence(loopFilePath, SHORT_FILE_FRAMES, projectRateHz);
+        emit('loopPassEnded', [1], [loopFilePath, 'requested']);
+        emit('loopLaneSaved', [], [loopFilePath, '']);
+      }
+      loopFilePath = null;
     },
     getTransportBacklog: () => [0, 0],
     inspectFile: (_, [filePath]) => inspectFile(filePath),
