@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import clamp from 'lodash/clamp';
+import range from 'lodash/range';
 import times from 'lodash/times';
 import {
   copyExcerpt,
@@ -7,6 +8,7 @@ import {
   isSilentPeak,
   normalizeRegion,
   overwriteClips,
+  pasteExcerpt,
   silenceRegion,
 } from '../../src/domain/recorder/clips';
 import {measureMaxDifference, measurePeak} from '../support/measurements';
@@ -14,7 +16,8 @@ import {measureMaxDifference, measurePeak} from '../support/measurements';
 // At this rate a crossfade is 10 frames.
 const sampleRate = 1000;
 const CROSSFADE_FRAME_COUNT = 10;
-const TIMELINE_FRAME_COUNT = 400;
+const MAX_EDIT_FRAME = 200;
+const TIMELINE_FRAME_COUNT = 2 * MAX_EDIT_FRAME + CROSSFADE_FRAME_COUNT;
 
 // A file's path is a number, which seeds its samples.
 const readSample = (filePath, frame) => Math.sin(filePath + frame * 1.7) / 2;
@@ -57,10 +60,21 @@ const overwriteSamples = (samples, startFrame, newSamples) => {
   newSamples.forEach((sample, index) => {
     const edgeDistance = Math.min(index, newSamples.length - 1 - index);
     const gain = getRampGain(edgeDistance, fadeFrameCount);
-    samples[startFrame + index] +=
-      gain * (sample - samples[startFrame + index]);
+    const frame = startFrame + index;
+    if (frame >= 0) {
+      samples[frame] += gain * (sample - samples[frame]);
+    }
   });
 };
+
+const copySamples = (samples, {startFrame, endFrame}) =>
+  range(
+    startFrame - CROSSFADE_FRAME_COUNT,
+    endFrame + CROSSFADE_FRAME_COUNT,
+  ).map(frame => samples[frame] ?? 0);
+
+const pasteSamples = (samples, startFrame, copiedSamples) =>
+  overwriteSamples(samples, startFrame - CROSSFADE_FRAME_COUNT, copiedSamples);
 
 // Each applies one edit to both the clip list and the plain array of `track`.
 const EDITS = {
@@ -74,24 +88,17 @@ const EDITS = {
     );
   },
   copy: (track, region) => {
-    track.excerpt = copyExcerpt(track.clips, region);
-    track.copiedSamples = track.samples.slice(
-      region.startFrame,
-      region.endFrame,
-    );
+    track.excerpt = copyExcerpt(track.clips, {region, sampleRate});
+    track.copiedSamples = copySamples(track.samples, region);
   },
   paste: (track, {startFrame}) => {
     const {clips, excerpt} = track;
-    track.clips = overwriteClips(clips, {excerpt, startFrame, sampleRate});
-    overwriteSamples(track.samples, startFrame, track.copiedSamples);
+    track.clips = pasteExcerpt(clips, {excerpt, startFrame, sampleRate});
+    pasteSamples(track.samples, startFrame, track.copiedSamples);
   },
   delete: (track, region) => {
     track.clips = silenceRegion(track.clips, {region, sampleRate});
-    overwriteSamples(
-      track.samples,
-      region.startFrame,
-      times(region.endFrame - region.startFrame, () => 0),
-    );
+    pasteSamples(track.samples, region.startFrame, copySamples([], region));
   },
   normalize: (track, region) => {
     const selected = track.samples.slice(region.startFrame, region.endFrame);
@@ -123,8 +130,8 @@ const repeatsCrossfade = (clips, startFrame, frameCount) => {
 test('random edits give the same samples as a plain array', () => {
   const editArbitrary = fc.record({
     type: fc.constantFrom('record', ...Object.keys(EDITS)),
-    startFrame: fc.nat(TIMELINE_FRAME_COUNT / 2),
-    length: fc.integer({min: 1, max: TIMELINE_FRAME_COUNT / 2}),
+    startFrame: fc.nat(MAX_EDIT_FRAME),
+    length: fc.integer({min: 1, max: MAX_EDIT_FRAME}),
   });
   const property = fc.property(
     fc.array(editArbitrary, {minLength: 5, maxLength: 20}),
@@ -133,9 +140,12 @@ test('random edits give the same samples as a plain array', () => {
       EDITS.copy(track, {startFrame: 0, endFrame: 1});
       edits.forEach(({type, startFrame, length}, index) => {
         const isPaste = type === 'paste';
-        const frameCount = isPaste ? track.excerpt.frameCount : length;
+        const margin = type === 'record' ? 0 : CROSSFADE_FRAME_COUNT;
+        const frameCount = isPaste
+          ? track.excerpt.frameCount
+          : length + 2 * margin;
         if (
-          repeatsCrossfade(track.clips, startFrame, frameCount) ||
+          repeatsCrossfade(track.clips, startFrame - margin, frameCount) ||
           (isPaste && repeatsCrossfade(track.excerpt.clips, 0, frameCount))
         ) {
           return;
@@ -165,8 +175,8 @@ describe('a take', () => {
   });
 
   test('is restored by pasting a cut back in place', () => {
-    const restored = overwriteClips(silenceRegion(take, {region, sampleRate}), {
-      excerpt: copyExcerpt(take, region),
+    const restored = pasteExcerpt(silenceRegion(take, {region, sampleRate}), {
+      excerpt: copyExcerpt(take, {region, sampleRate}),
       startFrame: region.startFrame,
       sampleRate,
     });

@@ -11,6 +11,9 @@ const NORMALIZED_PEAK = 10 ** (-0.1 / 20);
 // -100 dBFS. Raising anything below it would only raise rounding noise.
 const SILENCE_PEAK = 1e-5;
 
+const getCrossfadeFrameCount = sampleRate =>
+  Math.round(CROSSFADE_SEC * sampleRate);
+
 const changeClip = (clip, changes) => ({...clip, ...changes, id: null});
 
 const getClipEndFrame = clip => clip.startSample + clip.lengthSamples;
@@ -34,6 +37,9 @@ const sliceClips = (clips, {startFrame = 0, endFrame = Infinity}) =>
           offsetSamples: clip.offsetSamples + startSample - clip.startSample,
         });
   });
+
+export const hasAudioInRegion = (clips, region) =>
+  sliceClips(clips, region).length > 0;
 
 const shiftClips = (clips, frameCount) =>
   clips.map(clip =>
@@ -81,11 +87,6 @@ export const createFileExcerpt = (filePath, frameCount) => ({
   ],
 });
 
-export const copyExcerpt = (clips, region) => ({
-  frameCount: region.endFrame - region.startFrame,
-  clips: shiftClips(sliceClips(clips, region), -region.startFrame),
-});
-
 /**
  * Replaces the audio from `startFrame` with `excerpt`. Both crossfades lie inside the replaced
  * region, so every sample outside it stays identical and in place.
@@ -93,7 +94,7 @@ export const copyExcerpt = (clips, region) => ({
 export const overwriteClips = (clips, {excerpt, startFrame, sampleRate}) => {
   const endFrame = startFrame + excerpt.frameCount;
   const fadeFrameCount = Math.min(
-    Math.round(CROSSFADE_SEC * sampleRate),
+    getCrossfadeFrameCount(sampleRate),
     Math.floor(excerpt.frameCount / 2),
   );
   const lastFadeFrame = endFrame - fadeFrameCount;
@@ -112,9 +113,34 @@ export const overwriteClips = (clips, {excerpt, startFrame, sampleRate}) => {
   ];
 };
 
+/**
+ * Copies `region` with a margin of one crossfade on each side. The crossfades of a paste or a delete
+ * fall in those margins, so the region itself is pasted exactly, or left fully silent.
+ */
+export const copyExcerpt = (clips, {region, sampleRate}) => {
+  const marginFrameCount = getCrossfadeFrameCount(sampleRate);
+  const startFrame = region.startFrame - marginFrameCount;
+  const endFrame = region.endFrame + marginFrameCount;
+  return {
+    frameCount: endFrame - startFrame,
+    clips: shiftClips(sliceClips(clips, {startFrame, endFrame}), -startFrame),
+  };
+};
+
+/** Places an excerpt from copyExcerpt so that its region starts at `startFrame`. */
+export const pasteExcerpt = (clips, {excerpt, startFrame, sampleRate}) =>
+  sliceClips(
+    overwriteClips(clips, {
+      excerpt,
+      startFrame: startFrame - getCrossfadeFrameCount(sampleRate),
+      sampleRate,
+    }),
+    {startFrame: 0},
+  );
+
 export const silenceRegion = (clips, {region, sampleRate}) =>
-  overwriteClips(clips, {
-    excerpt: copyExcerpt([], region),
+  pasteExcerpt(clips, {
+    excerpt: copyExcerpt([], {region, sampleRate}),
     startFrame: region.startFrame,
     sampleRate,
   });

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import range from 'lodash/range';
+import uniq from 'lodash/uniq';
 import {listEffectTypes} from '../chain';
 import {areNamesEqual} from '../names';
 import {getClipsEndFrame} from './clips';
@@ -41,7 +42,7 @@ export const getProjectEndFrame = project =>
   );
 
 export const listClipFilePaths = clipOwners =>
-  clipOwners.flatMap(owner => owner.clips.map(clip => clip.filePath));
+  uniq(clipOwners.flatMap(owner => owner.clips.map(clip => clip.filePath)));
 
 export const listProjectFilePaths = project =>
   compact([

@@ -12,19 +12,19 @@ import {hasClips} from '../../domain/recorder/project';
 import useEditedTrack from '../../hooks/useEditedTrack';
 import {selectAccess} from '../../stores/slices/entitlements';
 
+const TITLE = 'Studio Editor';
+
 const StudioEditorScreen = ({route}) => {
   const track = useEditedTrack(route.params.trackId);
   const {hasStudioEditor} = useSelector(selectAccess);
   const [selection, setSelection] = useState(null);
   if (!hasStudioEditor) {
-    return (
-      <LockedScreen title="Studio Editor" productId={PRODUCT_IDS.studio} />
-    );
+    return <LockedScreen title={TITLE} productId={PRODUCT_IDS.studio} />;
   }
 
   return (
     <Screen
-      title={`Edit ${track.name}`}
+      title={TITLE}
       headerRight={<HistoryButtons />}
       footer={<Transport />}>
       {!hasClips(track) && (

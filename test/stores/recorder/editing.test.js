@@ -76,11 +76,11 @@ test('a cut leaves silence and can be pasted on another track', async () => {
   );
 
   const samples = await app.exportSamples();
-  expect(measurePeakDb(sliceSeconds(samples, 1.01, 1.99))).toBe(-Infinity);
+  expect(measurePeakDb(sliceSeconds(samples, 1, 2))).toBe(-Infinity);
   expect(
     measureMaxDifference(
-      sliceSeconds(samples, 4.01, 4.99),
-      sliceSeconds(noise, 1.01, 1.99),
+      sliceSeconds(samples, 4, 5),
+      sliceSeconds(noise, 1, 2),
     ),
   ).toBeLessThan(1e-6);
 });

@@ -16,6 +16,7 @@ import {
   toggleArm,
 } from '../../../src/stores/slices/recorder/trackThunks';
 import {
+  returnToStart,
   stopTransport,
   toggleRecording,
 } from '../../../src/stores/slices/recorder/transportThunks';
@@ -136,6 +137,18 @@ test('a second take continues where the first ended', async () => {
     0,
     countFrames(1),
   ]);
+});
+
+test('a take over earlier audio offers to bring it back', async () => {
+  const app = await launchRecorder();
+  await app.recordTake(createNoise());
+  const {clips} = app.getTrack();
+  await app.dispatch(returnToStart());
+
+  await app.recordTake(createNoise());
+  await app.notices.at(-1).onUndo();
+
+  expect(app.getTrack().clips).toEqual(clips);
 });
 
 test('a take is moved earlier by the delay of the route', async () => {

@@ -4,7 +4,7 @@ import {
   copyExcerpt,
   isSilentPeak,
   normalizeRegion,
-  overwriteClips,
+  pasteExcerpt,
   silenceRegion,
 } from '../../../domain/recorder/clips';
 import {createCodedError} from '../../../utils/errors';
@@ -48,7 +48,10 @@ const applyClipEdit = (label, trackId, editClips) =>
 const fillClipboard = (state, {trackId, region}) =>
   recorderStateChanged({
     clipboard: {
-      excerpt: copyExcerpt(selectTrack(state, trackId).clips, region),
+      excerpt: copyExcerpt(selectTrack(state, trackId).clips, {
+        region,
+        sampleRate: selectSampleRate(state),
+      }),
       sampleRate: selectSampleRate(state),
     },
   });
@@ -91,7 +94,7 @@ export const pasteClipboard = ({trackId, startFrame}) =>
     }
     dispatch(
       applyClipEdit('paste', trackId, clips =>
-        overwriteClips(clips, {excerpt, startFrame, sampleRate}),
+        pasteExcerpt(clips, {excerpt, startFrame, sampleRate}),
       ),
     );
   });
@@ -135,3 +138,11 @@ const stepHistory = (selectLabel, action) =>
 export const undoEdit = () => stepHistory(selectUndoLabel, editUndone());
 
 export const redoEdit = () => stepHistory(selectRedoLabel, editRedone());
+
+/** Shows `message` with a button that undoes the latest step, for as long as it is the latest. */
+export const offerUndo = message => (dispatch, getState) => {
+  const getLatestEntry = () => getState().recorder.undoStack.at(-1);
+  const entry = getLatestEntry();
+  const onUndo = () => getLatestEntry() === entry && dispatch(undoEdit());
+  dispatch(noticeShown({kind: 'info', message, onUndo}));
+};

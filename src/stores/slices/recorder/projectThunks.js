@@ -1,5 +1,4 @@
 import difference from 'lodash/difference';
-import uniq from 'lodash/uniq';
 import uuid from 'react-native-uuid';
 import {formatCount} from '../../../domain/recorder/messages';
 import {
@@ -20,11 +19,11 @@ import {selectRoute} from '../audio/selectors';
 import {settingsChanged} from '../settings';
 import {selectTempoBpm} from '../tools/selectors';
 import {queueAction, queueIdleAction, queueSave} from './actionQueue';
+import {stopPlayback} from './playback';
 import {selectProject} from './selectors';
 import {cleanUpFiles, saveProject} from './storage';
 import {recoverTakes} from './takes';
 import {createTrack} from './trackThunks';
-import {stopPlayback} from './transportThunks';
 import {fileFoundMissing, projectChanged, projectOpened} from '.';
 
 const createEmptyProject = (state, name) => {
@@ -47,7 +46,7 @@ const markMissingFiles =
   (dispatch, getState, {audio, files}) => {
     const project = selectProject(getState());
     const filePaths = difference(
-      uniq(listProjectFilePaths(project)),
+      listProjectFilePaths(project),
       project.pendingTakes.map(take => take.filePath),
     );
     return Promise.all(

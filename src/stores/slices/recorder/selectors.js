@@ -120,21 +120,26 @@ export const selectUndoLabel = createHistoryLabelSelector('undoStack');
 
 export const selectRedoLabel = createHistoryLabelSelector('redoStack');
 
+const selectHistoryFilePaths = createSelector(
+  [state => state.recorder.undoStack, state => state.recorder.redoStack],
+  (undoStack, redoStack) =>
+    listClipFilePaths(
+      [...undoStack, ...redoStack].flatMap(entry => entry.changes),
+    ),
+);
+
 /** The files that the open project, its history, the paste buffer and running jobs refer to. */
 export const selectReferencedFilePaths = createSelector(
   [
     selectProject,
-    state => state.recorder.undoStack,
-    state => state.recorder.redoStack,
+    selectHistoryFilePaths,
     state => state.recorder.clipboard,
     state => state.recorder.jobs,
   ],
-  (project, undoStack, redoStack, clipboard, jobs) => [
+  (project, historyFilePaths, clipboard, jobs) => [
     ...listProjectFilePaths(project),
-    ...listClipFilePaths([
-      ...[...undoStack, ...redoStack].flatMap(entry => entry.changes),
-      ...(clipboard ? [clipboard.excerpt] : []),
-    ]),
+    ...historyFilePaths,
+    ...listClipFilePaths(clipboard ? [clipboard.excerpt] : []),
     ...Object.values(jobs).flatMap(job => job.filePaths),
   ],
 );

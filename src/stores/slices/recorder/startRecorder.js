@@ -8,6 +8,8 @@ import {selectEffectiveLiveChain} from '../live/selectors';
 import {selectTempoBpm} from '../tools/selectors';
 import {queueSave} from './actionQueue';
 import {manageFreezing} from './freezing';
+import {loadDefaultProject} from './projectThunks';
+import {handleRecordingStopped} from './recording';
 import {
   selectEndFrame,
   selectOwnsMonitor,
@@ -15,10 +17,9 @@ import {
   selectProject,
   selectReferencedFilePaths,
 } from './selectors';
-import {loadDefaultProject} from './projectThunks';
 import {cleanUpFiles, RECORDER_DIRECTORY} from './storage';
 import {syncEngine} from './syncEngine';
-import {handlePlaybackStopped, handleRecordingStopped} from './transportThunks';
+import {handlePlaybackStopped} from './transportThunks';
 import {
   fileFoundMissing,
   liveChainFollowed,

@@ -12,8 +12,8 @@ import {selectProject} from './selectors';
 import {projectChanged} from '.';
 
 /**
- * Turns pending `takes`, each with its `frameCount`, into clips. Returns whether any had audio. The
- * next save swaps the rows in one transaction, so a take's file is never without a row.
+ * Turns pending `takes`, each with its `frameCount`, into clips. The next save swaps
+ * the rows in one transaction, so a take's file is never without a row.
  */
 export const commitTakes = takes => (dispatch, getState) => {
   const edits = takes
@@ -34,7 +34,6 @@ export const commitTakes = takes => (dispatch, getState) => {
   dispatch(
     projectChanged({pendingTakes: differenceBy(pendingTakes, takes, 'id')}),
   );
-  return edits.length > 0;
 };
 
 const readRecoveredFrameCount = async (audio, filePath) => {
@@ -60,7 +59,8 @@ export const recoverTakes =
           audio,
           resolveDocumentPath(files, take.filePath),
         );
-        if (dispatch(commitTakes([{...take, frameCount}]))) {
+        dispatch(commitTakes([{...take, frameCount}]));
+        if (frameCount > 0) {
           const message = `The app closed while recording. Your take was recovered into “${name}”.`;
           dispatch(noticeShown({kind: 'info', message}));
         }

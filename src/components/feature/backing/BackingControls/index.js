@@ -44,7 +44,7 @@ const BackingControls = ({backingTrack}) => {
         title="Voice cancel"
         description={
           isStereo
-            ? 'Removes the center, where the lead vocal sits.'
+            ? 'Removes the lead vocal in the center.'
             : 'Voice cancel needs a stereo track.'
         }
         value={voiceCancelled}

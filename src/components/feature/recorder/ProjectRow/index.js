@@ -9,11 +9,13 @@ import {
 import {ListRow} from '../../../common';
 import ActionMenu from '../ActionMenu';
 
+const DATE_FORMAT = {year: 'numeric', month: 'short', day: 'numeric'};
+
 const describeProject = ({durationSec, trackCount, updatedAt}) =>
   [
     durationSec > 0 ? formatTime(durationSec) : 'Empty',
     formatCount(trackCount, 'track'),
-    new Date(updatedAt).toLocaleDateString(undefined, {dateStyle: 'medium'}),
+    new Date(updatedAt).toLocaleDateString(undefined, DATE_FORMAT),
   ].join(' · ');
 
 const ProjectRow = ({summary, isOpen, onPress, onChanged}) => {

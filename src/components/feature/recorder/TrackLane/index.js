@@ -21,7 +21,7 @@ import TrackOverlay from './TrackOverlay';
 const summarizeTrack = (track, input, channelCount) =>
   compact([
     track.frozen && 'Frozen',
-    input && channelCount > 1 && `Input ${input.channelIndex + 1}`,
+    input && channelCount > 1 && `In ${input.channelIndex + 1}`,
     formatVolume(track.volume),
     formatPan(track.pan),
   ]).join(' · ');
@@ -45,7 +45,7 @@ const TrackLane = ({track, view, isExpanded, onExpand}) => {
         <ArmSwitch
           label={`Arm ${track.name}`}
           isArmed={Boolean(input)}
-          disabled={isRecording}
+          disabled={isRecording && !input}
           onPress={() => dispatch(toggleArm(track.id))}
         />
       }

@@ -23,7 +23,7 @@ const ZoomControls = ({view, maxStartFrame, scrollTo, zoomBy, selection}) => {
 
   return (
     <Row style={styles.zoomControls}>
-      <View style={styles.scroll}>
+      <View style={styles.fill}>
         {isZoomed ? (
           <Slider
             definition={{

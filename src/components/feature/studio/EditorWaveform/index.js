@@ -6,10 +6,11 @@ import {createViewScale} from '../../../../domain/recorder/timeline';
 import useLayoutWidth from '../../../../hooks/useLayoutWidth';
 import {selectActiveLoopRegion} from '../../../../stores/slices/recorder/selectors';
 import {seekTo} from '../../../../stores/slices/recorder/transportThunks';
-import {Card} from '../../../common';
+import {Card, Row, Text} from '../../../common';
 import MarkerStrip from '../../recorder/MarkerStrip';
 import {createTap} from '../../timeline/gestures';
 import Playhead from '../../timeline/Playhead';
+import PlayheadTime from '../../timeline/PlayheadTime';
 import RegionOverlay from '../../timeline/RegionOverlay';
 import Ruler from '../../timeline/Ruler';
 import useRegionDrag from '../../timeline/useRegionDrag';
@@ -46,6 +47,12 @@ const EditorWaveform = ({track, selection, onSelect}) => {
 
   return (
     <Card style={styles.card}>
+      <Row style={styles.header}>
+        <Text variant="smallLabel" numberOfLines={1} style={styles.fill}>
+          {track.name}
+        </Text>
+        <PlayheadTime variant="smallLabel" />
+      </Row>
       <Ruler view={view} />
       <GestureDetector gesture={Gesture.Race(pinch, drag, tap)}>
         <View

@@ -2,7 +2,8 @@ import {StyleSheet} from 'react-native';
 import {colors, spacing} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  card: {flexGrow: 1, gap: 0, paddingBottom: 0},
+  card: {flexGrow: 1, gap: 0, paddingVertical: 0},
+  header: {paddingVertical: spacing.sm},
   waveform: {
     flexGrow: 1,
     minHeight: 110,
@@ -12,5 +13,5 @@ export default StyleSheet.create({
     overflow: 'hidden',
   },
   zoomControls: {gap: 0, marginRight: -spacing.sm},
-  scroll: {flex: 1},
+  fill: {flex: 1},
 });

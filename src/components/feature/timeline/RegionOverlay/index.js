@@ -14,10 +14,12 @@ const RegionOverlay = ({kind, region, view, hasHandles}) => {
         styles[kind],
         {left: `${left}%`, width: `${width}%`},
       ]}>
-      {hasHandles &&
-        ['startHandle', 'endHandle'].map(handle => (
-          <View key={handle} style={[styles.handle, styles[handle]]} />
-        ))}
+      {hasHandles && region.startFrame >= view.startFrame && (
+        <View style={[styles.handle, styles.startHandle]} />
+      )}
+      {hasHandles && region.endFrame <= view.endFrame && (
+        <View style={[styles.handle, styles.endHandle]} />
+      )}
     </View>
   ) : null;
 };
