@@ -191,6 +191,14 @@ describe('a take', () => {
     ).toEqual([]);
   });
 
+  test('has two fades on each clip after many separate punches', () => {
+    const clips = range(30, 270, 60).reduce(
+      (earlierClips, startFrame) => punch(earlierClips, 2, startFrame, 30),
+      take,
+    );
+    expect(clips.map(clip => clip.fades.length)).toEqual(times(9, () => 2));
+  });
+
   test('of two hours is punched into as few clips as a short one', () => {
     const longTake = punch([], 1, 0, 7200 * sampleRate);
     expect(punch(longTake, 2, 100, 100)).toHaveLength(3);

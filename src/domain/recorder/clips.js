@@ -20,6 +20,17 @@ const getClipEndFrame = clip => clip.startSample + clip.lengthSamples;
 
 export const getClipsEndFrame = clips => max(clips.map(getClipEndFrame)) ?? 0;
 
+// Drops the fades that no longer reach the clip, which would otherwise add up with every edit.
+const trimClip = (clip, startSample, lengthSamples) => {
+  const offsetSamples = clip.offsetSamples + startSample - clip.startSample;
+  const fades = clip.fades.filter(fade =>
+    fade.direction === 'in'
+      ? fade.offsetSamples + fade.lengthSamples > offsetSamples
+      : fade.offsetSamples < offsetSamples + lengthSamples,
+  );
+  return changeClip(clip, {startSample, lengthSamples, offsetSamples, fades});
+};
+
 /** Returns the parts of `clips` that lie in a region, which may be open at either end. */
 const sliceClips = (clips, {startFrame = 0, endFrame = Infinity}) =>
   clips.flatMap(clip => {
@@ -31,11 +42,7 @@ const sliceClips = (clips, {startFrame = 0, endFrame = Infinity}) =>
     }
     return lengthSamples === clip.lengthSamples
       ? clip
-      : changeClip(clip, {
-          startSample,
-          lengthSamples,
-          offsetSamples: clip.offsetSamples + startSample - clip.startSample,
-        });
+      : trimClip(clip, startSample, lengthSamples);
   });
 
 export const hasAudioInRegion = (clips, region) =>

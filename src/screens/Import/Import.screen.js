@@ -22,24 +22,16 @@ import {selectProject} from '../../stores/slices/recorder/selectors';
 const ImportScreen = () => {
   const {permissions} = useServices();
   const backingTrack = useSelector(state => selectProject(state).backingTrack);
-  const {
-    isLibraryDenied,
-    isLibraryLoading,
-    librarySongs,
-    closeLibrary,
-    importSong,
-    openLibrary,
-    openFilePicker,
-  } = useSongImport();
-  useAndroidBack(librarySongs !== null, closeLibrary);
+  const {library, openFilePicker} = useSongImport();
+  useAndroidBack(library.songs !== null, library.close);
 
-  if (librarySongs) {
+  if (library.songs) {
     return (
       <Screen
         title="Music library"
         isScrollable={false}
-        headerRight={<Chip title="Cancel" onPress={closeLibrary} />}>
-        <SongList songs={librarySongs} onPick={importSong} />
+        headerRight={<Chip title="Cancel" onPress={library.close} />}>
+        <SongList songs={library.songs} onPick={library.importSong} />
       </Screen>
     );
   }
@@ -64,14 +56,14 @@ const ImportScreen = () => {
       )}
       <Section title={backingTrack ? 'Replace it' : 'Choose a song'}>
         <JobProgress jobKey={IMPORT_JOB_KEY} title="Importing">
-          {!isLibraryDenied && (
+          {!library.isDenied && (
             <ListRow
               icon="music"
               title="Music library"
-              subtitle={isLibraryLoading ? 'Opening…' : 'Songs on this phone'}
-              disabled={isLibraryLoading}
+              subtitle={library.isLoading ? 'Opening…' : 'Songs on this phone'}
+              disabled={library.isLoading}
               trailingIcon="chevron-right"
-              onPress={openLibrary}
+              onPress={library.open}
             />
           )}
           <ListRow
@@ -81,7 +73,7 @@ const ImportScreen = () => {
             trailingIcon="chevron-right"
             onPress={openFilePicker}
           />
-          {isLibraryDenied && (
+          {library.isDenied && (
             <InlineNotice
               icon="music-off"
               message="Music library access is off, so only files can be imported."

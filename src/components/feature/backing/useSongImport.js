@@ -5,7 +5,7 @@ import useServices from '../../../hooks/useServices';
 import {reportFailure} from '../../../stores/lifecycle';
 import {importBackingTrack} from '../../../stores/slices/recorder/importThunks';
 
-/** The two ways to choose a song. `librarySongs` is null unless the app must list them itself. */
+/** The two ways to choose a song. `library.songs` is null unless the app must list them itself. */
 const useSongImport = () => {
   const dispatch = useDispatch();
   const {audio, filePicker, permissions} = useServices();
@@ -61,12 +61,14 @@ const useSongImport = () => {
   };
 
   return {
-    isLibraryDenied,
-    isLibraryLoading,
-    librarySongs,
-    closeLibrary,
-    importSong,
-    openLibrary,
+    library: {
+      isDenied: isLibraryDenied,
+      isLoading: isLibraryLoading,
+      songs: librarySongs,
+      open: openLibrary,
+      close: closeLibrary,
+      importSong,
+    },
     openFilePicker: () =>
       dispatch(reportFailure('The file could not be opened.', pickFile)),
   };
