@@ -12,6 +12,9 @@ export const LANE_COUNT = 4;
 
 export const MAX_LOOP_MINUTES = 2;
 
+// Each step keeps a file of up to 46 MB.
+const MAX_UNDO_COUNT = 8;
+
 export const createLane = index => ({
   id: `lane-${index}`,
   index,
@@ -39,6 +42,15 @@ export const getMaxLoopLength = tempo => ({
   ...tempo,
   lengthBars: Math.floor((MAX_LOOP_MINUTES * tempo.bpm) / tempo.beatsPerBar),
 });
+
+/** Appends a new pass's version, which shows the lane's current waveform until it is saved. */
+export const addVersion = (versions, filePath) => {
+  const savedCount = versions.filter(({status}) => status === 'saved').length;
+  return [
+    ...versions.slice(savedCount > MAX_UNDO_COUNT ? 1 : 0),
+    {filePath, status: 'recording', peaks: versions.at(-1)?.peaks ?? []},
+  ];
+};
 
 /** Returns the versions left by undoing the lane's clear or last overdub, or [] if none can be. */
 export const getVersionsAfterUndo = (lane, loop) =>

@@ -68,6 +68,17 @@ test('a new buffer size ends the pass, and the loop plays on in phase', async ()
   );
 });
 
+test('a running loop stays in phase when an interface with another sample rate is plugged in', async () => {
+  const app = await launchUnlockedLooper();
+  await app.savePass(0, createImpulses(2, [1.5]));
+  await app.processSilence(1);
+  app.phone.soundCard.sampleRateHz = 44100;
+  await app.phone.hardware.setAccessoryPlugged('usbInterface', true);
+  await waitUntil(async () => measurePeak(await app.processSilence(2)) > 0);
+
+  expect(findOnsetFrames(await app.processSilence(2), 0.2)).toEqual([22050]);
+});
+
 test('off screen, the microphone stays open until a stopped take reaches its bar line', async () => {
   const app = await launchUnlockedLooper();
   await app.recordPass(0, createImpulses(1.5, [0.5]));

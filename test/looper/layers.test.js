@@ -87,6 +87,15 @@ describe('with a one-bar loop on lane 1', () => {
     await expectOnsetsInNextLap([0.5, 1.25]);
   });
 
+  test('the position and the beat change no state, so they re-render no screen', async () => {
+    app.dispatch(toggleMetronome());
+    const {looper, tools} = app.getState();
+    await app.processSilence(4);
+
+    expect(app.getState().looper).toBe(looper);
+    expect(app.getState().tools).toBe(tools);
+  });
+
   test('a stopped loop is silent', async () => {
     await app.dispatch(toggleLooperPlayback());
     await expectOnsetsInNextLap([]);

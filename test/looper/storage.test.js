@@ -100,6 +100,14 @@ describe('with a saved loop', () => {
     expect(await playOnsetFrames(2)).toEqual(convertToFrames([1]));
   });
 
+  test('a lane keeps its current file and eight for undo', async () => {
+    for (let passCount = 0; passCount < 10; passCount++) {
+      await app.savePass(0, createImpulses(0.1, []));
+    }
+    await waitUntil(() => app.listFileNames().length <= 9);
+    expect(app.listFileNames()).toHaveLength(9);
+  });
+
   test('the files of a cleared lane are deleted at the next launch', async () => {
     await app.dispatch(clearLane(0));
     await restartApp();

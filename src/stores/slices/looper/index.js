@@ -1,6 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import times from 'lodash/times';
 import {
+  addVersion,
   createLane,
   isLaneEmpty,
   isLaneRecording,
@@ -56,8 +57,7 @@ const looperSlice = createSlice({
           ? {state: 'recording', mute: false, versions: []}
           : {state: 'overdubbing'},
       );
-      const peaks = lane.versions.at(-1)?.peaks ?? [];
-      lane.versions.push({filePath, status: 'recording', peaks});
+      lane.versions = addVersion(lane.versions, filePath);
     },
     passEnded: (state, {payload}) => {
       if (payload.lengthBars === 0) {
@@ -65,10 +65,12 @@ const looperSlice = createSlice({
         return;
       }
       const lane = state.lanes[payload.index];
-      const version = findVersion(state, payload);
       state.loop.lengthBars = payload.lengthBars;
-      version.status = 'saving';
-      if (isLaneRecording(lane) && version === lane.versions.at(-1)) {
+      findVersion(state, payload).status = 'saving';
+      if (
+        isLaneRecording(lane) &&
+        lane.versions.at(-1).filePath === payload.filePath
+      ) {
         lane.state = 'playing';
       }
     },

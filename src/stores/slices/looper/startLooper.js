@@ -33,7 +33,6 @@ const FILE_ERROR_CAUSES = {
   writeFailed: 'storage could not be written',
   fileMissing: 'its audio file is missing',
   fileDamaged: 'its audio file is damaged',
-  outOfMemory: 'the phone is out of memory',
 };
 
 const handlePassEnded = event => dispatch => {

@@ -8,11 +8,12 @@ const PEAK_COUNT = 96;
 /** Draws the input level behind the playhead while a pass records. */
 const PassPeaks = ({beatCount, width}) => {
   const [peaks, setPeaks] = useState(() => Array(PEAK_COUNT).fill(0));
-  const inputPeak = useRef(0);
+  // The peaks since the last drawn one. The newest is kept, because positions can outpace levels.
+  const inputPeaks = useRef([0]);
   const lastIndex = useRef(null);
 
   useAudioEvent('level', ({inputPeakDb}) => {
-    inputPeak.current = Math.max(inputPeak.current, 10 ** (inputPeakDb / 20));
+    inputPeaks.current.push(10 ** (inputPeakDb / 20));
   });
   useHeardAudioEvent('loopPosition', ({positionBeats}) => {
     const index = Math.floor(((positionBeats / beatCount) % 1) * PEAK_COUNT);
@@ -20,9 +21,9 @@ const PassPeaks = ({beatCount, width}) => {
       return;
     }
     const previousIndex = lastIndex.current ?? index;
-    const peak = inputPeak.current;
+    const peak = Math.max(...inputPeaks.current);
     lastIndex.current = index;
-    inputPeak.current = 0;
+    inputPeaks.current = inputPeaks.current.slice(-1);
     if (index < previousIndex) {
       setPeaks(Array(PEAK_COUNT).fill(0));
     } else if (previousIndex >= 0) {

@@ -4,7 +4,7 @@ import {colors} from '../../../../constants/theme';
 export default StyleSheet.create({
   waveform: {
     flexGrow: 1,
-    minHeight: 30,
+    minHeight: 28,
     flexDirection: 'row',
     justifyContent: 'space-evenly',
     overflow: 'hidden',

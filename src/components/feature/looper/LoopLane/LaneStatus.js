@@ -1,7 +1,9 @@
 import capitalize from 'lodash/capitalize';
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import {isLaneEmpty} from '../../../../domain/looper';
 import useHeardAudioEvent from '../../../../hooks/useHeardAudioEvent';
+import {selectHasLoop} from '../../../../stores/slices/looper/selectors';
 import {Text} from '../../../common';
 import styles from './style';
 
@@ -29,21 +31,33 @@ const FirstTakeProgress = ({isClosing, beatsPerBar}) => {
     : `Recording bar ${Math.floor(beatIndex / beatsPerBar) + 1}`;
 };
 
-const LaneStatus = ({lane, loop}) => (
-  <Text
-    variant="caption"
-    color={COLORS_BY_LANE_STATE[lane.state]}
-    numberOfLines={1}
-    style={styles.status}>
-    {isLaneEmpty(lane) || loop.lengthBars ? (
-      capitalize(lane.state)
-    ) : (
-      <FirstTakeProgress
-        isClosing={lane.state !== 'recording'}
-        beatsPerBar={loop.beatsPerBar}
-      />
-    )}
-  </Text>
-);
+const describeLane = (lane, hasLoop) => {
+  if (!hasLoop && lane.index === 0) {
+    return 'Record to begin';
+  }
+  return lane.mute && lane.state === 'playing'
+    ? 'Muted'
+    : capitalize(lane.state);
+};
+
+const LaneStatus = ({lane, loop}) => {
+  const hasLoop = useSelector(selectHasLoop);
+  return (
+    <Text
+      variant="caption"
+      color={COLORS_BY_LANE_STATE[lane.state]}
+      numberOfLines={1}
+      style={styles.status}>
+      {isLaneEmpty(lane) || loop.lengthBars ? (
+        describeLane(lane, hasLoop)
+      ) : (
+        <FirstTakeProgress
+          isClosing={lane.state !== 'recording'}
+          beatsPerBar={loop.beatsPerBar}
+        />
+      )}
+    </Text>
+  );
+};
 
 export default LaneStatus;

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from '../../../../constants/theme';
 
-const PASS_BUTTON_SIZE = 52;
+const PASS_BUTTON_SIZE = 48;
 
 export default StyleSheet.create({
   card: {
@@ -9,7 +9,7 @@ export default StyleSheet.create({
     maxHeight: 170,
     gap: 0,
     padding: 0,
-    paddingTop: spacing.sm,
+    paddingTop: 7,
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
   },

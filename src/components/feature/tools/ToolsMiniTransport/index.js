@@ -5,30 +5,47 @@ import {
   selectTempoBpm,
   selectWarmUpPlan,
 } from '../../../../stores/slices/tools/selectors';
-import {stopTools} from '../../../../stores/slices/tools/thunks';
-import {MiniTransport} from '../../../common';
+import {
+  toggleMetronome,
+  toggleWarmUp,
+} from '../../../../stores/slices/tools/thunks';
+import {MiniTransport, Text} from '../../../common';
 
-const selectTitle = state =>
-  [
-    selectIsWarmUpOn(state) && selectWarmUpPlan(state).pattern.name,
-    selectIsMetronomeOn(state) && `Metronome at ${selectTempoBpm(state)} BPM`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+const TOOLS = [
+  {
+    icon: 'stairs',
+    title: 'Warm-up',
+    selectIsOn: selectIsWarmUpOn,
+    selectDetail: state => selectWarmUpPlan(state).pattern.name,
+    toggleTool: toggleWarmUp,
+  },
+  {
+    icon: 'metronome',
+    title: 'Click',
+    selectIsOn: selectIsMetronomeOn,
+    selectDetail: state => `${selectTempoBpm(state)} BPM`,
+    toggleTool: toggleMetronome,
+  },
+];
 
 const ToolsMiniTransport = ({onOpen}) => {
   const dispatch = useDispatch();
-  const title = useSelector(selectTitle);
-  const isWarmUpOn = useSelector(selectIsWarmUpOn);
+  const tool = useSelector(state =>
+    TOOLS.find(({selectIsOn}) => selectIsOn(state)),
+  );
+  const detail = useSelector(state => tool?.selectDetail(state));
 
-  return title ? (
+  return tool ? (
     <MiniTransport
-      icon={isWarmUpOn ? 'stairs' : 'metronome'}
-      title={title}
-      stopLabel={`Stop ${title}`}
+      icon={tool.icon}
+      title={tool.title}
+      stopLabel={`Stop the ${tool.title.toLowerCase()}`}
       onOpen={onOpen}
-      onStop={() => dispatch(stopTools())}
-    />
+      onStop={() => dispatch(tool.toggleTool())}>
+      <Text variant="caption" numberOfLines={1}>
+        {detail}
+      </Text>
+    </MiniTransport>
   ) : null;
 };
 

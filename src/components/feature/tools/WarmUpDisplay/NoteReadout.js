@@ -14,7 +14,10 @@ const NoteReadout = ({title, note, detail, color}) => (
       color={color}
       allowFontScaling={false}
       style={styles.note}>
-      {note ?? '–'}
+      {note?.[0] ?? '–'}
+      <Text variant="title" color={color} allowFontScaling={false}>
+        {note?.slice(1)}
+      </Text>
     </Text>
     <Text variant="smallLabel" color={color} numberOfLines={1}>
       {detail}

@@ -1,7 +1,11 @@
 import capitalize from 'lodash/capitalize';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {formatMidiNote, KEY_NAMES} from '../../../../domain/music';
+import {
+  describeMidiNote,
+  formatMidiNote,
+  KEY_NAMES,
+} from '../../../../domain/music';
 import {
   findVoiceName,
   STEP_SECONDS_BY_SPEED,
@@ -34,7 +38,7 @@ const SPEED_OPTIONS = Object.keys(STEP_SECONDS_BY_SPEED).map(value => ({
 const WarmUpPanel = () => {
   const dispatch = useDispatch();
   const {key, noteRange, speed} = useSelector(selectWarmUpSettings);
-  const {pattern, isKeyInRange} = useSelector(selectWarmUpPlan);
+  const {pattern, rootNotes, isKeyInRange} = useSelector(selectWarmUpPlan);
   const isSpeakerOutput = useSelector(selectIsSpeakerOutput);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -54,7 +58,7 @@ const WarmUpPanel = () => {
       />
       <ListRow
         icon="music-clef-treble"
-        title={`${findVoiceName(noteRange) ?? 'Your range'}, starting in ${KEY_NAMES[key]}`}
+        title={`${findVoiceName(noteRange) ?? 'Your range'}, starting in ${describeMidiNote(rootNotes[0]).name}`}
         subtitle={`${lowNoteName} to ${formatMidiNote(noteRange.highNote)}, a semitone at a time`}
         trailingIcon="chevron-right"
         onPress={() => setOpenSheet('range')}
