@@ -8,7 +8,7 @@ import {measureToneDb} from '../../support/measurements';
 import {createSine} from '../../support/signals';
 import {compareArm64Output, confirmNeon} from './arm64';
 import {buildCore, buildRunner} from './builds';
-import {mutateScenario} from './mutateScenario';
+import {extremeParameterScenario, mutateScenario} from './extremeValues';
 
 const SOURCE_DIRECTORIES = [
   'modules/audio-engine/cpp',
@@ -60,7 +60,10 @@ const CHECKS = {
   'NEON on arm64': confirmNeon,
   'ASan and UBSan': () => runConcurrently('addressSanitizer', scenarios),
   'ASan and UBSan with extreme values': () =>
-    runConcurrently('addressSanitizer', scenarios.map(mutateScenario)),
+    runConcurrently('addressSanitizer', [
+      extremeParameterScenario,
+      ...scenarios.map(mutateScenario),
+    ]),
   TSan: () => runConcurrently('threadSanitizer', scenarios),
 };
 

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
+import {createEngineChain} from '../../../dev/addon/offlineCore';
+import {createMicSlot} from '../../../src/services/audio/messages/chainEncoding';
 import {
   processFrames,
+  sendCommand,
   startStream,
   tryCommand,
 } from '../../engine/scenario/steps';
+import {MICS, createCoveringChains} from '../../engine/support/chains';
 
 const EXTREME_NUMBERS = [
   0,
@@ -47,3 +51,33 @@ export const mutateScenario = scenario => {
     ]),
   ];
 };
+
+const engineSlots = [
+  createMicSlot(MICS[0]),
+  ...createCoveringChains('default').flatMap(
+    slots => createEngineChain(slots).slots,
+  ),
+];
+
+const listExtremeVariants = slot =>
+  Object.keys(slot.params)
+    .flatMap(name =>
+      EXTREME_NUMBERS.map(extreme => ({...slot.params, [name]: extreme})),
+    )
+    .concat({})
+    .map(params => ({...slot, params}));
+
+/** Starts each effect with each parameter at each extreme, and with no parameters. */
+export const extremeParameterScenario = [
+  startStream(48000),
+  engineSlots
+    .flatMap(listExtremeVariants)
+    .map((slot, index) => [
+      sendCommand('setChain', {
+        chainId: String(index),
+        mic: null,
+        slots: [slot, null, null, null],
+      }),
+      processFrames(1500),
+    ]),
+];
