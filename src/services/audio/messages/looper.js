@@ -33,7 +33,7 @@ export const commands = {
     }),
   },
 
-  /** Replaces a lane's audio, after its pending saves. Rejects with 'looperBusy' in a first take. */
+  /** Replaces a lane's audio, after its pending saves. */
   loadLoopLane: {
     encode: ({laneIndex, filePath, length}) => ({
       numbers: [laneIndex, ...encodeLength(length)],
