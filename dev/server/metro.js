@@ -32,6 +32,8 @@ export const startMetro = async onExit => {
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // Expo mistakes CMake's compiler_depend.ts timestamp files in build/ for TypeScript.
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
       },
       execArgv: [
