@@ -50,6 +50,3 @@ export const describeErrorCause = ({code, message}) =>
   code === 'unsupportedFormat'
     ? `Its format (${message}) is not supported. Try WAV, MP3, M4A or FLAC.`
     : (ERROR_CAUSES[code] ?? `(${message})`);
-
-export const formatCount = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;

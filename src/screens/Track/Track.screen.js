@@ -4,6 +4,7 @@ import {
   InlineNotice,
   ListRow,
   Screen,
+  Section,
   Slider,
   Text,
 } from '../../components/common';
@@ -33,7 +34,9 @@ const TrackScreen = ({route}) => {
       title={track.name}
       headerRight={<PlayheadTime variant="label" />}
       footer={<Transport />}>
-      <ChainPanel trackId={track.id} />
+      <Section title="Effects">
+        <ChainPanel trackId={track.id} />
+      </Section>
       {isFollowingLive(track) ? (
         <InlineNotice
           icon="link-variant"

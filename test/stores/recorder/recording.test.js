@@ -139,6 +139,16 @@ test('a second take continues where the first ended', async () => {
   ]);
 });
 
+test('a take on a new track starts at the beginning', async () => {
+  const app = await launchUnlockedRecorder();
+  await app.recordTake(createNoise());
+
+  await app.dispatch(addTrack());
+  await app.recordTake(createNoise());
+
+  expect(app.getTrack(1).clips).toMatchObject([{startSample: 0}]);
+});
+
 test('a take over earlier audio offers to bring it back', async () => {
   const app = await launchRecorder();
   await app.recordTake(createNoise());

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference';
 import uuid from 'react-native-uuid';
-import {formatCount} from '../../../domain/recorder/messages';
+import {formatCount} from '../../../domain/parameters';
 import {
   listProjectFilePaths,
   suggestProjectName,

@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import {toggleArmedTrackId} from '../../../domain/recorder/arming';
-import {formatCount} from '../../../domain/recorder/messages';
+import {formatCount} from '../../../domain/parameters';
+import {getClipsEndFrame} from '../../../domain/recorder/clips';
 import {findFreeTrackIndex} from '../../../domain/recorder/project';
 import {trackSchema} from '../../../domain/recorder/schemas';
 import {noticeShown} from '../../actions';
@@ -10,7 +11,6 @@ import {queueIdleAction} from './actionQueue';
 import {
   selectArmableChannelCount,
   selectArmedInputs,
-  selectEndFrame,
   selectPositionFrame,
   selectProject,
   selectTrack,
@@ -34,7 +34,7 @@ export const createTrack = (projectId, index) => ({
   clips: [],
 });
 
-/** Adds a track that is ready for an overdub: it alone is armed, and there is audio to sing over. */
+/** Adds a track for an overdub: it alone is armed, and a playhead left at a take's end rewinds. */
 export const addTrack = () =>
   queueIdleAction('No track was added.', (dispatch, getState) => {
     const state = getState();
@@ -46,7 +46,10 @@ export const addTrack = () =>
     const track = createTrack(project.id, index);
     dispatch(trackAdded(track));
     dispatch(tracksArmed([track.id]));
-    if (selectPositionFrame(state) >= selectEndFrame(state)) {
+    const trackEndFrames = project.tracks.map(({clips}) =>
+      getClipsEndFrame(clips),
+    );
+    if (trackEndFrames.includes(selectPositionFrame(state))) {
       dispatch(recorderStateChanged({positionFrame: 0}));
     }
   });

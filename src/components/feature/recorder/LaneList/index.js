@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {ScrollView} from 'react-native-gesture-handler';
 import {useDispatch, useSelector} from 'react-redux';
 import {ROUTE_NAMES} from '../../../../constants/routeNames';
 import {PRODUCT_IDS} from '../../../../domain/products';
-import {formatCount} from '../../../../domain/recorder/messages';
+import {formatCount} from '../../../../domain/parameters';
 import {MAX_TRACK_COUNT} from '../../../../domain/recorder/project';
 import useOpenStore from '../../../../hooks/useOpenStore';
 import {selectAccess} from '../../../../stores/slices/entitlements';
@@ -33,12 +33,21 @@ const LaneList = ({view}) => {
     tracks.length === 1 ? tracks[0].id : null,
   );
 
+  const scrollViewRef = useRef(null);
+  const laidOutTrackCountRef = useRef(trackCount);
+
   const lockedTrackCount = trackCount - tracks.length;
   const isFull = tracks.length === MAX_TRACK_COUNT;
   const unlockRecorder = () => openStore(PRODUCT_IDS.recorder);
   const addLane = () => {
     setExpandedId(null);
     dispatch(addTrack());
+  };
+  const revealNewLane = () => {
+    if (trackCount > laidOutTrackCountRef.current) {
+      scrollViewRef.current.scrollToEnd();
+    }
+    laidOutTrackCountRef.current = trackCount;
   };
   const getLaneProps = ({id}) => ({
     view,
@@ -47,7 +56,10 @@ const LaneList = ({view}) => {
   });
 
   return (
-    <ScrollView contentContainerStyle={styles.lanes}>
+    <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={revealNewLane}
+      contentContainerStyle={styles.lanes}>
       <AudioFaultNotice />
       {backingTrack && (
         <BackingLane

@@ -1,5 +1,5 @@
 import {useDispatch} from 'react-redux';
-import {formatCount} from '../../../../domain/recorder/messages';
+import {formatCount} from '../../../../domain/parameters';
 import {formatTime} from '../../../../domain/recorder/timeline';
 import useDialogs from '../../../../hooks/useDialogs';
 import {

@@ -19,7 +19,8 @@ import Playhead from '../Playhead';
 import usePlayheadValue from '../usePlayheadValue';
 import styles from './style';
 
-const LABEL_WIDTH_POINTS = 52;
+const TICK_SPACING_POINTS = 56;
+const CHARACTER_WIDTH_POINTS = 8;
 
 /** The time axis. A tap or a drag moves the playhead. */
 const Ruler = ({view}) => {
@@ -32,7 +33,7 @@ const Ruler = ({view}) => {
   const scale = createViewScale(view, width);
   const ticks = listTicks(view, {
     sampleRate,
-    maxCount: width / LABEL_WIDTH_POINTS,
+    maxCount: width / TICK_SPACING_POINTS,
   });
   const seekToTouch = ({x}) =>
     !isRecording && dispatch(seekTo(Math.round(scale.invert(x))));
@@ -61,7 +62,7 @@ const Ruler = ({view}) => {
         })}>
         {ticks.map(({frame, label}) => (
           <View key={label} style={[styles.tick, {left: scale(frame)}]}>
-            {scale(frame) <= width - LABEL_WIDTH_POINTS && (
+            {scale(frame) + label.length * CHARACTER_WIDTH_POINTS <= width && (
               <Text variant="caption" maxFontSizeMultiplier={1}>
                 {label}
               </Text>
