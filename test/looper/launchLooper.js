@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-import map from 'lodash/map';
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
 import {readWavFile} from '../../dev/render/wavFile';
 import {chainSchema} from '../../src/domain/chain';
 import {ALL_PRODUCT_IDS} from '../../src/domain/products';
@@ -31,6 +32,11 @@ export const launchLooper = async phoneToUse => {
   const resolvePath = path => resolveDocumentPath(services.files, path);
   const getFilePaths = () => map(selectStoredLanes(getState()), 'filePath');
 
+  // Loads that the launch started are not counted here: they show as versions without peaks.
+  const loadLane = jest.spyOn(services.audio, 'loadLoopLane');
+  const handleLaneLoaded = jest.fn();
+  services.audio.on('loopLaneLoaded', handleLaneLoaded);
+
   const loadChain = slots =>
     dispatch(presetLoaded({presetId: null, chain: chainSchema.parse({slots})}));
   loadChain([]);
@@ -58,10 +64,12 @@ export const launchLooper = async phoneToUse => {
       hardware.pollEvents();
       const rows = await readLoopLanes(services.database);
       return (
+        handleLaneLoaded.mock.calls.length >= loadLane.mock.calls.length &&
         selectVersions(getState()).every(
           ({status, peaks}) =>
             status === 'failed' || (status === 'saved' && peaks.length > 0),
-        ) && isEqual(map(rows, 'filePath'), getFilePaths())
+        ) &&
+        isEqual(compact(map(rows, 'filePath')), compact(getFilePaths()))
       );
     });
 
