@@ -93,6 +93,18 @@ test.each([
   },
 );
 
+test('in a key, holds its interval through a vibrato of a semitone', async () => {
+  const input = synthesizeVowel({
+    pitchHz: 440,
+    vibratoCents: 100,
+    durationSec: 2,
+  });
+  const {left} = await renderChoir(input, {interval1: 4, scale: MAJOR_SCALE});
+  expect(
+    measureWorstErrorCents(left, transposeHz(440, 3), {startSec: 0.8}),
+  ).toBeLessThan(110);
+});
+
 test.each([1, 2, 3])('sings the first %d of its intervals', async voices => {
   const {left} = await renderChoir(VOWEL, {
     voices,
