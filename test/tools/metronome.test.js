@@ -1,6 +1,13 @@
 import times from 'lodash/times';
 import {addTap, getTappedBpm} from '../../src/domain/metronome';
-import {toggleLooperPlayback} from '../../src/stores/slices/looper/thunks';
+import {
+  advanceLane,
+  toggleLooperPlayback,
+} from '../../src/stores/slices/looper/thunks';
+import {
+  createProject,
+  openProject,
+} from '../../src/stores/slices/recorder/projectThunks';
 import {
   seekTo,
   togglePlayback,
@@ -13,8 +20,15 @@ import {
 } from '../../src/stores/slices/tools/selectors';
 import {toggleMetronome} from '../../src/stores/slices/tools/thunks';
 import {launchLooper, launchUnlockedLooper} from '../looper/launchLooper';
-import {convertToFrames, findOnsetFrames} from '../looper/onsets';
-import {launchRecorder} from '../stores/recorder/launchRecorder';
+import {
+  convertToFrames,
+  createImpulses,
+  findOnsetFrames,
+} from '../looper/onsets';
+import {
+  launchRecorder,
+  launchUnlockedRecorder,
+} from '../stores/recorder/launchRecorder';
 import {createTestPhone} from '../support/createTestPhone';
 import {measureMaxDifference, measurePeak} from '../support/measurements';
 import {
@@ -139,6 +153,30 @@ describe('with the recorder', () => {
     const {left} = await app.pumpInput(createSilence());
 
     expect(findOnsetFrames(left)).toEqual(convertToFrames([0.2, 0.7]));
+  });
+
+  test('a running loop moves to the timeline together with the click', async () => {
+    const app = await launchUnlockedRecorder();
+    app.dispatch(toggleMetronome());
+    await app.dispatch(advanceLane(0));
+    await app.pumpInput(createImpulses(2, [0.25]));
+    await app.dispatch(advanceLane(0));
+    await app.pumpInput(createSilence({seconds: 0.8}));
+    const {left} = await app.startTake(createSilence());
+
+    expect(findOnsetFrames(left)).toEqual(convertToFrames([0, 0.25, 0.5]));
+  });
+
+  test('opening a project sets the metronome to the tempo of its takes', async () => {
+    const app = await launchRecorder();
+    const {id} = app.getProject();
+    app.dispatch(settingsChanged({metronomeBpm: 90}));
+    await app.recordTake(createSilence());
+    await app.dispatch(createProject('Faster song'));
+    app.dispatch(settingsChanged({metronomeBpm: 150}));
+    await app.dispatch(openProject(id));
+
+    expect(selectTempoBpm(app.getState())).toBe(90);
   });
 });
 

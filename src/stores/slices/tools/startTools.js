@@ -1,8 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {CLICK_VOLUME} from '../../../domain/metronome';
+import {hasClips} from '../../../domain/recorder/project';
 import {listWarmUpTones} from '../../../domain/warmUps';
 import {addCleanup, observeState} from '../../lifecycle';
 import {audioActivityChanged} from '../audio';
+import {selectProject} from '../recorder/selectors';
+import {settingsChanged} from '../settings';
 import {
   selectClickVolume,
   selectIsMetronomeOn,
@@ -28,6 +31,20 @@ const selectRunningPlan = state =>
 const selectActivityMode = state =>
   selectIsMetronomeOn(state) || selectIsWarmUpOn(state) ? 'playback' : 'none';
 
+/** Sets the metronome to the tempo of a project's takes when it is opened or its tempo is edited. */
+const followProjectTempo = () => dispatch =>
+  dispatch(
+    observeState(
+      selectProject,
+      ({bpm, tracks}, previousProject) => {
+        if (previousProject && tracks.some(hasClips)) {
+          dispatch(settingsChanged({metronomeBpm: bpm}));
+        }
+      },
+      (first, second) => first.id === second.id && first.bpm === second.bpm,
+    ),
+  );
+
 export const startTools =
   () =>
   async (dispatch, getState, {audio}) => {
@@ -44,6 +61,7 @@ export const startTools =
         dispatch(audioActivityChanged({source: 'tools', mode})),
       ),
     );
+    dispatch(followProjectTempo());
     await dispatch(observeState(selectMetronomeOptions, audio.setMetronome));
     // The core gets the whole warm-up at once, so it needs no JavaScript timer off screen.
     await dispatch(
