@@ -1,11 +1,17 @@
 import {memo} from 'react';
 import {useSelector} from 'react-redux';
 import {isChainLocked} from '../../../../domain/chain';
+import {getMicModel} from '../../../../domain/mics';
 import {FAVORITE_SLOTS, listEffectNames} from '../../../../domain/presets';
 import {selectAccess} from '../../../../stores/slices/entitlements';
 import {selectFavoriteIds} from '../../../../stores/slices/presets/selectors';
 import {IconButton, ListRow, Row, Text} from '../../../common';
 import styles from './style';
+
+const describeChain = chain =>
+  [getMicModel(chain.micModelId)?.name, ...listEffectNames(chain)]
+    .filter(Boolean)
+    .join(' · ') || 'No effects';
 
 const PresetRow = ({preset, isCurrent, onLoad, onOpenActions}) => {
   const isLocked = isChainLocked(preset.chain, useSelector(selectAccess));
@@ -17,7 +23,9 @@ const PresetRow = ({preset, isCurrent, onLoad, onOpenActions}) => {
   return (
     <ListRow
       title={preset.name}
-      subtitle={listEffectNames(preset.chain).join(' · ') || 'No effects'}
+      subtitle={[describeChain(preset.chain), isCurrent && preset.description]
+        .filter(Boolean)
+        .join('\n')}
       label={[
         `Load ${preset.name}`,
         isCurrent && 'current',
