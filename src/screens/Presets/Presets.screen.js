@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {FlatList, Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {
@@ -7,10 +7,10 @@ import {
   Screen,
   StatusView,
   Text,
-  TextField,
 } from '../../components/common';
 import PresetActionSheet from '../../components/feature/presets/PresetActionSheet';
 import PresetRow from '../../components/feature/presets/PresetRow';
+import PresetSearchField from '../../components/feature/presets/PresetSearchField';
 import {PRESET_CATEGORIES, searchPresets} from '../../domain/presets';
 import usePresetActions from '../../hooks/usePresetActions';
 import {
@@ -49,12 +49,10 @@ const PresetsScreen = () => {
   const searchIndex = useSelector(selectPresetSearchIndex);
   const currentPreset = useSelector(selectCurrentPreset);
   const isEdited = useSelector(selectIsChainEdited);
-  const [typedQuery, setTypedQuery] = useState('');
+  const [query, setQuery] = useState('');
   const [category, setCategory] = useState(null);
   const [actionPreset, setActionPreset] = useState(null);
 
-  // Deferred, so that rendering the list never delays a keystroke.
-  const query = useDeferredValue(typedQuery);
   const presets = useMemo(
     () => searchPresets(searchIndex, {query, category}),
     [searchIndex, query, category],
@@ -90,14 +88,7 @@ const PresetsScreen = () => {
           <Chip title="Save as" onPress={saveChainAs} />
         </>
       }>
-      <TextField
-        icon="magnify"
-        label="Search presets"
-        value={typedQuery}
-        onChangeText={setTypedQuery}
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-      />
+      <PresetSearchField onSearch={setQuery} />
       <FilterBar
         label="Category"
         options={CATEGORY_OPTIONS}

@@ -1,15 +1,9 @@
 import {StyleSheet} from 'react-native';
-import {colors} from '../../../constants/theme';
+
+export const HEIGHT = 12;
 
 export default StyleSheet.create({
-  meter: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 2},
-  segment: {
-    flex: 1,
-    height: 12,
-    borderRadius: 2,
-    backgroundColor: colors.controlBorder,
-  },
-  lit: {backgroundColor: colors.accentLight},
-  alert: {backgroundColor: colors.danger},
-  peak: {backgroundColor: colors.heading},
+  meter: {flexGrow: 1, height: HEIGHT},
+  // Out of flow, so that the meter's width comes from its container alone.
+  segments: {position: 'absolute'},
 });
