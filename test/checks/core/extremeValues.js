@@ -70,14 +70,12 @@ const listExtremeVariants = slot =>
 /** Starts each effect with each parameter at each extreme, and with no parameters. */
 export const extremeParameterScenario = [
   startStream(48000),
-  engineSlots
-    .flatMap(listExtremeVariants)
-    .map((slot, index) => [
-      sendCommand('setChain', {
-        chainId: String(index),
-        mic: null,
-        slots: [slot, null, null, null],
-      }),
-      processFrames(1500),
-    ]),
+  engineSlots.flatMap(listExtremeVariants).map((slot, index) => [
+    sendCommand('setChain', {
+      chainId: String(index),
+      mic: null,
+      slots: [slot, null, null, null],
+    }),
+    processFrames(1500),
+  ]),
 ];
