@@ -1,4 +1,5 @@
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useAndroidBack from '../../../hooks/useAndroidBack';
 import Button from '../core/Button';
 import Text from '../core/Text';
@@ -14,9 +15,12 @@ const Dialog = ({
   onCancel,
   children,
 }) => {
+  const insets = useSafeAreaInsets();
   useAndroidBack(true, onCancel);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, {paddingTop: insets.top}]}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}>

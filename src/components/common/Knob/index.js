@@ -1,12 +1,12 @@
 import clamp from 'lodash/clamp';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {useSharedValue} from 'react-native-reanimated';
 import {
   convertPositionToValue,
   convertValueToPosition,
   formatValue,
 } from '../../../domain/parameters';
+import useGestureValue from '../../../hooks/useGestureValue';
 import {createAdjustableProps} from '../core/accessibility';
 import Text from '../core/Text';
 import Dial from './Dial';
@@ -27,7 +27,7 @@ const Knob = ({
 }) => {
   const position = convertValueToPosition(definition, value);
   // Unrounded, so that a slow drag adds up to a step.
-  const dragPosition = useSharedValue(position);
+  const dragPosition = useGestureValue();
 
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -14,6 +14,9 @@ import styles from './style';
 
 const ANIMATION_CONFIG = {duration: 200};
 
+// The sheet follows vertical drags only. Otherwise it cancels the drag of a native slider.
+const DRAG_OFFSETS = {activeOffsetY: [-5, 5], failOffsetX: [-5, 5]};
+
 // The library's own background and handle announce themselves as sliders.
 const Background = ({style}) => <View style={[style, styles.background]} />;
 
@@ -46,6 +49,7 @@ const Sheet = ({isOpen, title, onClose, children}) => {
         style={StyleSheet.absoluteFill}>
         <BottomSheet
           enablePanDownToClose
+          {...DRAG_OFFSETS}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy';
-import {useSharedValue} from 'react-native-reanimated';
 import {createRegion} from '../../../domain/recorder/timeline';
+import useGestureValue from '../../../hooks/useGestureValue';
 import {createHorizontalPan} from './gestures';
 
 const EDGE_REACH_POINTS = 22;
@@ -23,7 +23,7 @@ const findAnchorFrame = (region, scale, x) => {
 
 /** Returns the gesture that sets a region, in steps of `stepFrameCount`, on a view drawn by `scale`. */
 const useRegionDrag = ({region, scale, stepFrameCount = 1, onChange}) => {
-  const anchorFrame = useSharedValue(0);
+  const anchorFrame = useGestureValue();
   const getFrameAt = x =>
     Math.round(scale.invert(x) / stepFrameCount) * stepFrameCount;
 

@@ -37,10 +37,10 @@ const SongList = ({songs, onPick}) => {
         value={query}
         onChangeText={setQuery}
         returnKeyType="search"
-        autoCorrect={false}
       />
       <FlatList
         data={matchingSongs}
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

@@ -6,16 +6,15 @@ import {
   deleteProject,
   renameProject,
 } from '../../../../stores/slices/recorder/projectThunks';
+import {formatDate} from '../../../../utils/formatDate';
 import {ListRow} from '../../../common';
 import ActionMenu from '../ActionMenu';
-
-const DATE_FORMAT = {year: 'numeric', month: 'short', day: 'numeric'};
 
 const describeProject = ({durationSec, trackCount, updatedAt}) =>
   [
     durationSec > 0 ? formatTime(durationSec) : 'Empty',
     formatCount(trackCount, 'track'),
-    new Date(updatedAt).toLocaleDateString(undefined, DATE_FORMAT),
+    formatDate(updatedAt),
   ].join(' · ');
 
 const ProjectRow = ({summary, isOpen, onPress, onChanged}) => {

@@ -6,6 +6,7 @@ import {
   selectRecordStatus,
   selectSharedVerifiedAt,
 } from '../../../../stores/slices/entitlements';
+import {formatDate} from '../../../../utils/formatDate';
 import {Icon, Row, Text} from '../../../common';
 import styles from './style';
 
@@ -28,10 +29,8 @@ const EXPLANATIONS = {
 };
 
 const formatCheckDate = timestamp => {
-  const date = new Date(timestamp);
-  return date.toDateString() === new Date().toDateString()
-    ? 'today'
-    : date.toLocaleDateString(undefined, {dateStyle: 'medium'});
+  const date = formatDate(timestamp);
+  return date === formatDate(Date.now()) ? 'today' : date;
 };
 
 const Note = ({icon, color, title, message}) => (

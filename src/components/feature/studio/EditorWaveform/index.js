@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {useSharedValue} from 'react-native-reanimated';
 import {useDispatch, useSelector} from 'react-redux';
 import {createViewScale} from '../../../../domain/recorder/timeline';
+import useGestureValue from '../../../../hooks/useGestureValue';
 import useLayoutWidth from '../../../../hooks/useLayoutWidth';
 import {selectActiveLoopRegion} from '../../../../stores/slices/recorder/selectors';
 import {seekTo} from '../../../../stores/slices/recorder/transportThunks';
@@ -27,7 +27,7 @@ const EditorWaveform = ({track, selection, onSelect}) => {
   const zoom = useZoomedView();
   const {view, zoomBy} = zoom;
   const scale = createViewScale(view, width);
-  const pinchedFrame = useSharedValue(0);
+  const pinchedFrame = useGestureValue();
 
   const drag = useRegionDrag({region: selection, scale, onChange: onSelect});
   const tap = createTap(({x}) => {
