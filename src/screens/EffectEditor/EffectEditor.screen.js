@@ -14,13 +14,13 @@ import EqControls from '../../components/feature/editor/EqControls';
 import ParamChoices from '../../components/feature/editor/ParamChoices';
 import ParamKnobs from '../../components/feature/editor/ParamKnobs';
 import SlotKeyPicker from '../../components/feature/editor/SlotKeyPicker';
+import LockedScreen from '../../components/feature/store/LockedScreen';
 import {isEffectLocked, SLOT_COUNT} from '../../domain/chain';
 import {getEffect} from '../../domain/effects';
 import {hasKeyParams} from '../../domain/engineChain';
 import {sortByProcessingOrder} from '../../domain/processingOrder';
 import {getEffectProductId} from '../../domain/products';
 import useChain from '../../hooks/useChain';
-import useOpenStore from '../../hooks/useOpenStore';
 import {selectAccess} from '../../stores/slices/entitlements';
 
 const POSITION_OPTIONS = range(SLOT_COUNT).map(index => ({
@@ -33,7 +33,6 @@ const EffectEditorScreen = ({navigation, route}) => {
   const {trackId, effectType} = route.params;
   const {chain, editChain} = useChain(trackId);
   const access = useSelector(selectAccess);
-  const openStore = useOpenStore();
   const effect = getEffect(effectType);
   const slot = chain.slots.find(
     candidate => candidate.effectType === effectType,
@@ -54,15 +53,10 @@ const EffectEditorScreen = ({navigation, route}) => {
   }
   if (isEffectLocked(effectType, access)) {
     return (
-      <Screen title={effect.name}>
-        <StatusView
-          icon="lock"
-          title={`${effect.name} is locked`}
-          message="Your settings are kept."
-          actionTitle="Unlock"
-          onAction={() => openStore(getEffectProductId(effectType))}
-        />
-      </Screen>
+      <LockedScreen
+        title={effect.name}
+        productId={getEffectProductId(effectType)}
+      />
     );
   }
 

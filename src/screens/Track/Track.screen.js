@@ -10,8 +10,8 @@ import {
 } from '../../components/common';
 import ChainPanel from '../../components/feature/chain/ChainPanel';
 import FreezeChip from '../../components/feature/recorder/FreezeChip';
-import LockedScreen from '../../components/feature/recorder/LockedScreen';
 import Transport from '../../components/feature/recorder/Transport';
+import LockedScreen from '../../components/feature/store/LockedScreen';
 import PlayheadTime from '../../components/feature/timeline/PlayheadTime';
 import {PRODUCT_IDS} from '../../domain/products';
 import {hasClips, isFollowingLive} from '../../domain/recorder/project';

@@ -6,7 +6,7 @@ import {
   projectChanged,
 } from '../../../../stores/slices/recorder';
 import {Chip, Row, Text, Toggle} from '../../../common';
-import {VolumeSlider} from '../../recorder/mixControls';
+import {VolumeSlider} from '../../../common/Slider/mixControls';
 import styles from './style';
 
 const OptionRow = ({title, description, ...toggleProps}) => (

@@ -1,6 +1,6 @@
 import max from 'lodash/max';
 import times from 'lodash/times';
-import PeakBars, {getBarCount} from '../../timeline/Waveform/PeakBars';
+import PeakBars, {getBarCount} from '../../../common/PeakBars';
 
 /** Draws `peaks`, which divide a lap equally, across a parent that is `width` wide. */
 const LoopPeaks = ({peaks, width, color}) => {

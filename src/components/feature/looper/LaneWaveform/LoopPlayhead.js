@@ -1,9 +1,6 @@
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import {useSharedValue} from 'react-native-reanimated';
 import useHeardAudioEvent from '../../../../hooks/useHeardAudioEvent';
-import playheadStyles from '../../timeline/Playhead/style';
+import {PlayheadLine} from '../../../common';
 
 /** Crosses `width` once every `beatCount` beats, without rendering. */
 const LoopPlayhead = ({beatCount, width}) => {
@@ -11,11 +8,7 @@ const LoopPlayhead = ({beatCount, width}) => {
   useHeardAudioEvent('loopPosition', ({positionBeats}) =>
     lapFraction.set(Math.max(positionBeats / beatCount, 0) % 1),
   );
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: lapFraction.get() * width}],
-  }));
-
-  return <Animated.View style={[playheadStyles.line, animatedStyle]} />;
+  return <PlayheadLine position={lapFraction} end={1} width={width} />;
 };
 
 export default LoopPlayhead;

@@ -19,7 +19,7 @@ import {
   undoLane,
 } from '../../../../stores/slices/looper/thunks';
 import {Card, IconButton, Row, Text} from '../../../common';
-import {VolumeSlider} from '../../recorder/mixControls';
+import {VolumeSlider} from '../../../common/Slider/mixControls';
 import LaneWaveform from '../LaneWaveform';
 import LaneStatus from './LaneStatus';
 import PassButton from './PassButton';

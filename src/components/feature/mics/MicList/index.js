@@ -11,7 +11,7 @@ import useOnUnlock from '../../../../hooks/useOnUnlock';
 import useOpenStore from '../../../../hooks/useOpenStore';
 import {chainEdited} from '../../../../stores/actions';
 import {selectAccess} from '../../../../stores/slices/entitlements';
-import {FilterBar, IconBadge, ListRow} from '../../../common';
+import {FilterBar, IconBadge, OptionRow} from '../../../common';
 import MicDrawing from '../MicDrawing';
 import styles from './style';
 
@@ -48,19 +48,13 @@ const MicList = ({trackId, selectedMicModelId}) => {
     }
   };
 
-  const getStateProps = micModelId => {
-    const isSelected = micModelId === selectedMicModelId;
-    return {
-      role: 'radio',
-      'aria-checked': isSelected,
-      isSelected,
-      trailingIcon: isSelected && 'check-circle',
-      ...(isLocked(micModelId) && {
-        trailingIcon: 'lock',
-        accessibilityHint: 'Locked. Opens the Store',
-      }),
-    };
-  };
+  const getStateProps = micModelId => ({
+    isSelected: micModelId === selectedMicModelId,
+    ...(isLocked(micModelId) && {
+      trailingIcon: 'lock',
+      accessibilityHint: 'Locked. Opens the Store',
+    }),
+  });
 
   const models = MIC_MODELS.filter(model => !family || model.family === family);
 
@@ -74,7 +68,7 @@ const MicList = ({trackId, selectedMicModelId}) => {
       />
       <View role="radiogroup" aria-label="Mic model" style={styles.list}>
         {!family && (
-          <ListRow
+          <OptionRow
             title="No model"
             subtitle="Your own mic, as it is"
             leading={<IconBadge icon="microphone-off" style={styles.badge} />}
@@ -83,7 +77,7 @@ const MicList = ({trackId, selectedMicModelId}) => {
           />
         )}
         {models.map(model => (
-          <ListRow
+          <OptionRow
             key={model.id}
             title={model.name}
             subtitle={`${describeMicType(model)}\n${model.description}`}

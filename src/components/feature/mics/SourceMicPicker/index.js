@@ -1,24 +1,18 @@
 import {useState} from 'react';
 import {getSourceMic, SOURCE_MICS} from '../../../../domain/mics';
-import {
-  Card,
-  Icon,
-  ListRow,
-  Row,
-  Sheet,
-  Text,
-  Touchable,
-} from '../../../common';
+import {Card, Icon, OptionSheet, Row, Text, Touchable} from '../../../common';
 import styles from './style';
+
+const SOURCE_MIC_OPTIONS = SOURCE_MICS.map(({id, icon, name, description}) => ({
+  value: id,
+  icon,
+  title: name,
+  subtitle: description,
+}));
 
 const SourceMicPicker = ({title, value, onChange}) => {
   const [isOpen, setIsOpen] = useState(false);
   const {name} = getSourceMic(value);
-
-  const handleSelect = sourceMicId => {
-    onChange(sourceMicId);
-    setIsOpen(false);
-  };
 
   return (
     <>
@@ -33,27 +27,17 @@ const SourceMicPicker = ({title, value, onChange}) => {
           </Row>
         </Card>
       </Touchable>
-      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
+      <OptionSheet
+        isOpen={isOpen}
+        title={title}
+        options={SOURCE_MIC_OPTIONS}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}>
         <Text color="textMuted">
           This mic’s own tone is evened out before the model is applied.
         </Text>
-        {SOURCE_MICS.map(sourceMic => {
-          const isSelected = sourceMic.id === value;
-          return (
-            <ListRow
-              key={sourceMic.id}
-              role="radio"
-              aria-checked={isSelected}
-              icon={sourceMic.icon}
-              title={sourceMic.name}
-              subtitle={sourceMic.description}
-              isSelected={isSelected}
-              trailingIcon={isSelected && 'check-circle'}
-              onPress={() => handleSelect(sourceMic.id)}
-            />
-          );
-        })}
-      </Sheet>
+      </OptionSheet>
     </>
   );
 };

@@ -11,11 +11,11 @@ import {
   selectTracks,
 } from '../../../../stores/slices/recorder/selectors';
 import {IconBadge} from '../../../common';
+import {formatVolume} from '../../../common/Slider/mixControls';
 import BackingControls from '../../backing/BackingControls';
 import Lane from '../Lane';
 import LaneSwitch from '../Lane/LaneSwitch';
 import {LANE_BUTTON_SIZE} from '../Lane/style';
-import {formatVolume} from '../mixControls';
 import styles from './style';
 
 const BackingLane = ({backingTrack, view, isExpanded, onExpand}) => {

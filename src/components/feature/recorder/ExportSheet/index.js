@@ -15,7 +15,7 @@ import {
   selectHasMissingFiles,
   selectProject,
 } from '../../../../stores/slices/recorder/selectors';
-import {Button, InlineNotice, ListRow, Sheet, Text} from '../../../common';
+import {Button, InlineNotice, OptionRow, Sheet, Text} from '../../../common';
 import JobProgress from '../JobProgress';
 
 /** Closing the sheet cancels an export under way. */
@@ -37,14 +37,12 @@ const ExportSheet = ({onClose}) => {
   return (
     <Sheet isOpen title="Export" onClose={onClose}>
       {Object.entries(EXPORT_FORMATS).map(([key, {title, description}]) => (
-        <ListRow
+        <OptionRow
           key={key}
-          role="radio"
-          aria-checked={key === format}
           title={title}
           subtitle={description}
           isSelected={key === format}
-          trailingIcon={key === format ? 'check-circle' : 'circle-outline'}
+
           disabled={isPending}
           onPress={() => setFormat(key)}
         />

@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
 import {getRegionLength} from '../../../../domain/recorder/timeline';
 import useAudioEvent from '../../../../hooks/useAudioEvent';
+import PeakBars, {getBarCount} from '../../../common/PeakBars';
 import RegionOverlay from '../../timeline/RegionOverlay';
-import PeakBars, {getBarCount} from '../../timeline/Waveform/PeakBars';
 import useArmedLevel from './useArmedLevel';
 
 /** Returns one bar for each `framesPerBar`, with the highest peak of the bars that fall in it. */

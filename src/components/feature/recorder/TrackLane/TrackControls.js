@@ -12,8 +12,8 @@ import {
 } from '../../../../stores/slices/recorder/selectors';
 import {setInputChannel} from '../../../../stores/slices/recorder/trackThunks';
 import {Chip, ChoiceGroup, Row} from '../../../common';
+import {PanSlider, VolumeSlider} from '../../../common/Slider/mixControls';
 import FreezeChip from '../FreezeChip';
-import {PanSlider, VolumeSlider} from '../mixControls';
 import TrackMenu from '../TrackMenu';
 import styles from './style';
 

@@ -10,9 +10,9 @@ import {
   selectTracks,
 } from '../../../../stores/slices/recorder/selectors';
 import {toggleArm} from '../../../../stores/slices/recorder/trackThunks';
+import {formatPan, formatVolume} from '../../../common/Slider/mixControls';
 import Lane from '../Lane';
 import LaneSwitch from '../Lane/LaneSwitch';
-import {formatPan, formatVolume} from '../mixControls';
 import ArmSwitch from './ArmSwitch';
 import TrackControls from './TrackControls';
 import TrackMeter from './TrackMeter';

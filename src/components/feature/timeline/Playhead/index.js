@@ -1,15 +1,12 @@
 import {useEffect} from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import {useSharedValue} from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 import useAudioEvent from '../../../../hooks/useAudioEvent';
 import {
   selectIsTransportRunning,
   selectPositionFrame,
 } from '../../../../stores/slices/recorder/selectors';
-import styles from './style';
+import {PlayheadLine} from '../../../common';
 
 /** The playhead's line, in a parent that is `width` wide. It moves without rendering. */
 const Playhead = ({view: {startFrame, endFrame}, width}) => {
@@ -22,12 +19,14 @@ const Playhead = ({view: {startFrame, endFrame}, width}) => {
     ({positionFrame}) => isRunning && frame.set(positionFrame),
   );
   useEffect(() => frame.set(restingFrame), [frame, restingFrame, isRunning]);
-  const animatedStyle = useAnimatedStyle(() => {
-    const fraction = (frame.get() - startFrame) / (endFrame - startFrame);
-    return {transform: [{translateX: fraction * width}]};
-  });
-
-  return <Animated.View style={[styles.line, animatedStyle]} />;
+  return (
+    <PlayheadLine
+      position={frame}
+      start={startFrame}
+      end={endFrame}
+      width={width}
+    />
+  );
 };
 
 export default Playhead;

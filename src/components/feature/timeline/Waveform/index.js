@@ -5,8 +5,8 @@ import {getRegionLength} from '../../../../domain/recorder/timeline';
 import useServices from '../../../../hooks/useServices';
 import {resolveClipPaths} from '../../../../stores/slices/recorder/engineSelectors';
 import {selectMissingFilePaths} from '../../../../stores/slices/recorder/selectors';
+import PeakBars, {getBarCount} from '../../../common/PeakBars';
 import RegionOverlay from '../RegionOverlay';
-import PeakBars, {getBarCount} from './PeakBars';
 
 const useWaveformBars = (clips, view, bucketCount) => {
   const {audio, files} = useServices();

@@ -21,6 +21,7 @@ import {
   ChoiceGroup,
   InlineNotice,
   ListRow,
+  OptionSheet,
   Section,
   Sheet,
   Text,
@@ -33,6 +34,13 @@ import RangePicker from './RangePicker';
 const SPEED_OPTIONS = Object.keys(STEP_SECONDS_BY_SPEED).map(value => ({
   value,
   title: capitalize(value),
+}));
+
+const PATTERN_OPTIONS = WARM_UP_PATTERNS.map(({id, name, hint, semitones}) => ({
+  value: id,
+  title: name,
+  subtitle: hint,
+  leading: <PatternContour semitones={semitones} isCompact />,
 }));
 
 const WarmUpPanel = () => {
@@ -76,26 +84,14 @@ const WarmUpPanel = () => {
         </Text>
       )}
 
-      <Sheet
+      <OptionSheet
         isOpen={openSheet === 'pattern'}
         title="Pattern"
-        onClose={closeSheet}>
-        {WARM_UP_PATTERNS.map(({id, name, hint, semitones}) => (
-          <ListRow
-            key={id}
-            role="radio"
-            aria-checked={id === pattern.id}
-            leading={<PatternContour semitones={semitones} isCompact />}
-            title={name}
-            subtitle={hint}
-            isSelected={id === pattern.id}
-            onPress={() => {
-              editWarmUp({patternId: id});
-              closeSheet();
-            }}
-          />
-        ))}
-      </Sheet>
+        options={PATTERN_OPTIONS}
+        value={pattern.id}
+        onChange={patternId => editWarmUp({patternId})}
+        onClose={closeSheet}
+      />
       <Sheet isOpen={openSheet === 'range'} title="Range" onClose={closeSheet}>
         <RangePicker
           noteRange={noteRange}

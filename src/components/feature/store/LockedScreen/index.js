@@ -9,9 +9,9 @@ const LockedScreen = ({title, productId}) => {
     <Screen title={title}>
       <StatusView
         icon="lock"
-        title={`This needs ${getProduct(productId).name}`}
-        message="Your takes and edits are kept."
-        actionTitle="Open the Store"
+        title={`${getProduct(productId).name} is locked`}
+        message="Everything you made with it is kept."
+        actionTitle="Unlock"
         onAction={() => openStore(productId)}
       />
     </Screen>

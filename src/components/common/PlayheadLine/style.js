@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors} from '../../../../constants/theme';
+import {colors} from '../../../constants/theme';
 
 export default StyleSheet.create({
   line: {

@@ -2,8 +2,8 @@ import clamp from 'lodash/clamp';
 import inRange from 'lodash/inRange';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {colors} from '../../../../constants/theme';
-import {createViewScale} from '../../../../domain/recorder/timeline';
+import {colors} from '../../../constants/theme';
+import {createViewScale} from '../../../domain/recorder/timeline';
 import styles from './style';
 
 const BAR_PITCH_POINTS = 3;

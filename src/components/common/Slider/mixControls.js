@@ -1,5 +1,5 @@
 import {MAX_VOLUME} from '../../../domain/recorder/schemas';
-import {Slider} from '../../common';
+import Slider from '.';
 
 const VOLUME = {
   label: 'Volume',
