@@ -1,10 +1,12 @@
 import {View} from 'react-native';
 import {IconBadge, Text, Touchable} from '../../components/common';
+import {maxFontScales} from '../../constants/theme';
+import MaxFontScaleContext from '../../context/MaxFontScaleContext';
 import {TAB_ROUTES} from '../config/routes';
 import styles from './style';
 
 const TabBar = ({state, navigation, insets}) => (
-  <View>
+  <MaxFontScaleContext value={maxFontScales.compact}>
     <View style={styles.transports}>
       {TAB_ROUTES.map(
         ({name, miniTransport: Transport}, index) =>
@@ -35,7 +37,7 @@ const TabBar = ({state, navigation, insets}) => (
               <Text
                 variant="caption"
                 color={isSelected ? 'accentPale' : 'textMuted'}
-                maxFontSizeMultiplier={1.2}
+
                 numberOfLines={1}>
                 {name}
               </Text>
@@ -44,7 +46,7 @@ const TabBar = ({state, navigation, insets}) => (
         })}
       </View>
     </View>
-  </View>
+  </MaxFontScaleContext>
 );
 
 export default TabBar;

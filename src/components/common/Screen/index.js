@@ -4,6 +4,8 @@ import {useContext} from 'react';
 import {View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {maxFontScales} from '../../../constants/theme';
+import MaxFontScaleContext from '../../../context/MaxFontScaleContext';
 import Text from '../core/Text';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -35,25 +37,27 @@ const Screen = ({
     <View style={styles.screen}>
       <Glow />
       <View style={[styles.fill, safeAreaStyle]}>
-        <Row style={[styles.column, styles.header]}>
-          {!isTabScreen && (
-            <IconButton
-              icon="chevron-left"
-              label="Back"
-              onPress={() => navigation.goBack()}
-              style={styles.back}
-            />
-          )}
-          <Text
-            variant="title"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-            style={styles.fill}>
-            {title}
-          </Text>
-          {headerRight}
-        </Row>
+        <MaxFontScaleContext value={maxFontScales.tight}>
+          <Row style={[styles.column, styles.header]}>
+            {!isTabScreen && (
+              <IconButton
+                icon="chevron-left"
+                label="Back"
+                onPress={() => navigation.goBack()}
+                style={styles.back}
+              />
+            )}
+            <Text
+              variant="title"
+              role="heading"
+              numberOfLines={1}
+
+              style={styles.fill}>
+              {title}
+            </Text>
+            {headerRight}
+          </Row>
+        </MaxFontScaleContext>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -63,7 +67,11 @@ const Screen = ({
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && (
+          <MaxFontScaleContext value={maxFontScales.compact}>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </MaxFontScaleContext>
+        )}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import {TextInput, View} from 'react-native';
-import {colors} from '../../../constants/theme';
+import {colors, maxFontScales} from '../../../constants/theme';
 import Icon from '../core/Icon';
 import Text from '../core/Text';
 import styles from './style';
@@ -16,6 +16,7 @@ const TextField = ({label, icon, error, ...props}) => (
         selectionColor={colors.accent}
         keyboardAppearance="dark"
         autoCorrect={false}
+        maxFontSizeMultiplier={maxFontScales.content}
         style={[
           styles.input,
           icon && styles.inputWithIcon,

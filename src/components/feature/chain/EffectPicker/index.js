@@ -1,5 +1,7 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {maxFontScales} from '../../../../constants/theme';
+import MaxFontScaleContext from '../../../../context/MaxFontScaleContext';
 import {
   findConflictingSlotIndex,
   isEffectLocked,
@@ -39,18 +41,20 @@ const EffectTile = ({
       disabled={isInUse}
       onPress={onPress}
       style={styles.tile}>
-      <Card isSelected={isSelected} style={styles.card}>
-        <IconBadge icon={effect.icon} isActive={isSelected} />
-        <Text variant="smallLabel" isCentered maxFontSizeMultiplier={1.15}>
-          {effect.name}
-        </Text>
-        {isInUse && <Text variant="caption">{usage}</Text>}
-        {isLocked && (
-          <View style={styles.lock}>
-            <Icon name="lock" size={15} color="accentPale" />
-          </View>
-        )}
-      </Card>
+      <MaxFontScaleContext value={maxFontScales.tight}>
+        <Card isSelected={isSelected} style={styles.card}>
+          <IconBadge icon={effect.icon} isActive={isSelected} />
+          <Text variant="smallLabel" isCentered>
+            {effect.name}
+          </Text>
+          {isInUse && <Text variant="caption">{usage}</Text>}
+          {isLocked && (
+            <View style={styles.lock}>
+              <Icon name="lock" size={15} color="accentPale" />
+            </View>
+          )}
+        </Card>
+      </MaxFontScaleContext>
     </Touchable>
   );
 };

@@ -1,4 +1,6 @@
 import {View} from 'react-native';
+import {maxFontScales} from '../../../../constants/theme';
+import MaxFontScaleContext from '../../../../context/MaxFontScaleContext';
 import {getEffect} from '../../../../domain/effects';
 import {summarizeSlot} from '../../../../domain/slotSummary';
 import {
@@ -22,52 +24,54 @@ const SlotCard = ({slot, isLocked, onPick, onEdit, onToggle, onUnlock}) => {
   const slotNumber = slot.index + 1;
 
   return (
-    <Card isActive={isActive} style={styles.card}>
-      <Touchable
-        label={`Slot ${slotNumber}: ${name}${isLocked ? ', locked' : ''}`}
-        accessibilityHint="Chooses an effect"
-        onPress={onPick}
-        onLongPress={isEditable ? onEdit : onPick}
-        style={styles.body}>
-        <IconBadge icon={icon} isActive={isActive} size={32} />
-        <View>
-          <Text variant="label" color={isActive ? 'text' : 'textMuted'}>
-            <Text color="textMuted">{slotNumber} </Text>
-            {name}
-          </Text>
-          <Text variant="caption" style={styles.summary}>
-            {effect ? summarizeSlot(slot) : 'Add an effect'}
-          </Text>
-        </View>
-      </Touchable>
-      {isLocked && (
-        <Chip
-          icon="lock"
-          title="Unlock"
-          label={`Unlock ${name}`}
-          onPress={onUnlock}
-          style={styles.topControl}
-        />
-      )}
-      {isEditable && (
-        <>
-          <Toggle
-            label={name}
-            value={isActive}
-            onChange={onToggle}
+    <MaxFontScaleContext value={maxFontScales.compact}>
+      <Card isActive={isActive} style={styles.card}>
+        <Touchable
+          label={`Slot ${slotNumber}: ${name}${isLocked ? ', locked' : ''}`}
+          accessibilityHint="Chooses an effect"
+          onPress={onPick}
+          onLongPress={isEditable ? onEdit : onPick}
+          style={styles.body}>
+          <IconBadge icon={icon} isActive={isActive} size={32} />
+          <View>
+            <Text variant="label" color={isActive ? 'text' : 'textMuted'}>
+              <Text color="textMuted">{slotNumber} </Text>
+              {name}
+            </Text>
+            <Text variant="caption" style={styles.summary}>
+              {effect ? summarizeSlot(slot) : 'Add an effect'}
+            </Text>
+          </View>
+        </Touchable>
+        {isLocked && (
+          <Chip
+            icon="lock"
+            title="Unlock"
+            label={`Unlock ${name}`}
+            onPress={onUnlock}
             style={styles.topControl}
           />
-          <IconButton
-            icon="tune-variant"
-            label={`Edit ${name}`}
-            color="textMuted"
-            size={38}
-            onPress={onEdit}
-            style={styles.editButton}
-          />
-        </>
-      )}
-    </Card>
+        )}
+        {isEditable && (
+          <>
+            <Toggle
+              label={name}
+              value={isActive}
+              onChange={onToggle}
+              style={styles.topControl}
+            />
+            <IconButton
+              icon="tune-variant"
+              label={`Edit ${name}`}
+              color="textMuted"
+              size={38}
+              onPress={onEdit}
+              style={styles.editButton}
+            />
+          </>
+        )}
+      </Card>
+    </MaxFontScaleContext>
   );
 };
 

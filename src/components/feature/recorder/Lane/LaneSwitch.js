@@ -1,3 +1,4 @@
+import {maxFontScales} from '../../../../constants/theme';
 import {Surface, Text, Touchable} from '../../../common';
 import styles from './style';
 
@@ -12,7 +13,7 @@ const LaneSwitch = ({letter, label, value, onChange}) => (
       <Text
         variant="smallLabel"
         color={value && 'textOnAccent'}
-        maxFontSizeMultiplier={1.3}>
+        maxFontSizeMultiplier={maxFontScales.compact}>
         {letter}
       </Text>
     </Surface>

@@ -19,9 +19,7 @@ import styles from './style';
 const TransportButton = ({icon, title, label = title, isActive, ...props}) => (
   <Touchable label={label} style={styles.button} {...props}>
     <IconBadge icon={icon} isActive={isActive} size={44} />
-    <Text variant="caption" maxFontSizeMultiplier={1.2}>
-      {title}
-    </Text>
+    <Text variant="caption">{title}</Text>
   </Touchable>
 );
 
