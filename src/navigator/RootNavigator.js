@@ -3,6 +3,7 @@ import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ROUTE_NAMES} from '../constants/routeNames';
 import {colors} from '../constants/theme';
+import navigationRef from '../context/navigationRef';
 import {STACK_ROUTES} from './config/routes';
 import TabNavigator from './TabNavigator';
 
@@ -21,7 +22,10 @@ const THEME = {
 const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
 
 const RootNavigator = () => (
-  <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
+  <NavigationContainer
+    ref={navigationRef}
+    theme={THEME}
+    documentTitle={{enabled: false}}>
     <PortalProvider>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name={ROUTE_NAMES.tabs} component={TabNavigator} />

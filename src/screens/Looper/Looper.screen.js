@@ -54,13 +54,14 @@ const LooperScreen = () => {
       title="Looper"
       headerRight={
         <>
-          <LoopTempoChip />
+          {/* Not at the edge, where a late tap on a toast's close button would land. */}
           <IconButton
             icon="delete-sweep-outline"
             label="Clear all lanes"
             disabled={!hasLoop}
             onPress={() => dispatch(clearAllLanes())}
           />
+          <LoopTempoChip />
         </>
       }
       footer={<LooperTransport />}>

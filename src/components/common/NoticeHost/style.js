@@ -1,12 +1,13 @@
 import {StyleSheet} from 'react-native';
-import {colors, contentColumn, spacing} from '../../../constants/theme';
+import {colors, contentColumn, sizes, spacing} from '../../../constants/theme';
 
 export default StyleSheet.create({
   list: contentColumn,
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.xs,
+    minHeight: sizes.header - 2 * spacing.xs,
+    paddingVertical: 0,
     paddingRight: 0,
     borderColor: colors.activeBorder,
     backgroundColor: colors.raised,
