@@ -14,6 +14,7 @@ import EqControls from '../../components/feature/editor/EqControls';
 import ParamChoices from '../../components/feature/editor/ParamChoices';
 import ParamKnobs from '../../components/feature/editor/ParamKnobs';
 import SlotKeyPicker from '../../components/feature/editor/SlotKeyPicker';
+import TrackMonitorNotice from '../../components/feature/live/TrackMonitorNotice';
 import LockedScreen from '../../components/feature/store/LockedScreen';
 import {isEffectLocked, SLOT_COUNT} from '../../domain/chain';
 import {getEffect} from '../../domain/effects';
@@ -84,6 +85,7 @@ const EffectEditorScreen = ({navigation, route}) => {
         />
       }>
       <Text color="textMuted">{effect.description}</Text>
+      {!trackId && <TrackMonitorNotice />}
       {!trackId && <EffectDisplay slot={slot} slots={chain.slots} />}
       <Controls slot={slot} onChange={setParam} />
       <ParamChoices slot={slot} onChange={setParam} />

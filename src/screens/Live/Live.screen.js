@@ -9,6 +9,7 @@ import MonitorButton from '../../components/feature/live/MonitorButton';
 import {selectOutputWarning} from '../../components/feature/live/outputWarnings';
 import SongKeyChip from '../../components/feature/live/SongKeyChip';
 import SoundCheckButton from '../../components/feature/live/SoundCheckButton';
+import TrackMonitorNotice from '../../components/feature/live/TrackMonitorNotice';
 import Tuner from '../../components/feature/live/Tuner';
 import PresetStepper from '../../components/feature/presets/PresetStepper';
 import {selectHasInput} from '../../stores/slices/audio/selectors';
@@ -37,6 +38,7 @@ const LiveScreen = () => {
         </>
       }>
       <AudioFaultNotice />
+      <TrackMonitorNotice />
       {hasInput && outputWarning && (
         <InlineNotice
           icon={outputWarning.icon}

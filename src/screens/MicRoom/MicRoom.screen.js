@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import {Chip, Screen} from '../../components/common';
 import SoundCheckButton from '../../components/feature/live/SoundCheckButton';
+import TrackMonitorNotice from '../../components/feature/live/TrackMonitorNotice';
 import MicList from '../../components/feature/mics/MicList';
 import MicModelCard from '../../components/feature/mics/MicModelCard';
 import MicOfferCard from '../../components/feature/mics/MicOfferCard';
@@ -44,6 +45,7 @@ const MicRoomScreen = ({route}) => {
           />
         )
       }>
+      {isLive && <TrackMonitorNotice />}
       {hasMicModeling ? (
         <>
           <MicModelCard

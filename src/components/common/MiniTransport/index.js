@@ -6,8 +6,8 @@ import IconBadge from '../IconBadge';
 import IconButton from '../IconButton';
 import styles from './style';
 
-/** The bar above the tabs for something that plays on another tab. `children` is its detail line. */
-const MiniTransport = ({icon, title, stopLabel, onOpen, onStop, children}) => (
+/** The bar above the tabs for something that plays on another tab. */
+const MiniTransport = ({icon, title, detail, stopLabel, onOpen, onStop}) => (
   <Card isActive style={styles.bar}>
     <Touchable label={`${title}, open`} onPress={onOpen} style={styles.main}>
       <IconBadge icon={icon} isActive size={30} />
@@ -15,7 +15,9 @@ const MiniTransport = ({icon, title, stopLabel, onOpen, onStop, children}) => (
         <Text variant="smallLabel" numberOfLines={1}>
           {title}
         </Text>
-        {children}
+        <Text variant="caption" numberOfLines={1}>
+          {detail}
+        </Text>
       </View>
     </Touchable>
     <IconButton icon="stop" label={stopLabel} onPress={onStop} />

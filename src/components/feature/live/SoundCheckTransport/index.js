@@ -13,6 +13,7 @@ const SoundCheckTransport = ({onOpen}) => {
       stopLabel="Stop sound check"
       onOpen={onOpen}
       onStop={() => dispatch(setSoundCheck('off'))}
+      detail={state === 'recording' ? 'Listening' : 'Replaying your phrase'}
     />
   );
 };

@@ -7,7 +7,7 @@ import {
 } from '../../../../stores/slices/looper/selectors';
 import {stopLooper} from '../../../../stores/slices/looper/thunks';
 import {selectTempoBpm} from '../../../../stores/slices/tools/selectors';
-import {MiniTransport, Text} from '../../../common';
+import {MiniTransport} from '../../../common';
 
 const LooperMiniTransport = ({onOpen}) => {
   const dispatch = useDispatch();
@@ -21,11 +21,9 @@ const LooperMiniTransport = ({onOpen}) => {
       title={lane ? capitalize(lane.state) : 'Loop'}
       stopLabel="Stop the loop"
       onOpen={onOpen}
-      onStop={() => dispatch(stopLooper())}>
-      <Text variant="caption" numberOfLines={1}>
-        {lane ? getLaneName(lane) : `${bpm} BPM`}
-      </Text>
-    </MiniTransport>
+      onStop={() => dispatch(stopLooper())}
+      detail={lane ? getLaneName(lane) : `${bpm} BPM`}
+    />
   ) : null;
 };
 

@@ -20,9 +20,9 @@ const RecorderMiniTransport = ({onOpen}) => {
       title={isRecording ? `Recording ${name}` : name}
       stopLabel={isRecording ? 'Stop recording' : 'Stop playback'}
       onOpen={onOpen}
-      onStop={() => dispatch(stopTransport())}>
-      <PlayheadTime variant="caption" />
-    </MiniTransport>
+      onStop={() => dispatch(stopTransport())}
+      detail={<PlayheadTime variant="caption" />}
+    />
   ) : null;
 };
 

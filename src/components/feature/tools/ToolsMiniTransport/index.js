@@ -9,7 +9,7 @@ import {
   toggleMetronome,
   toggleWarmUp,
 } from '../../../../stores/slices/tools/thunks';
-import {MiniTransport, Text} from '../../../common';
+import {MiniTransport} from '../../../common';
 
 const TOOLS = [
   {
@@ -41,11 +41,9 @@ const ToolsMiniTransport = ({onOpen}) => {
       title={tool.title}
       stopLabel={`Stop the ${tool.title.toLowerCase()}`}
       onOpen={onOpen}
-      onStop={() => dispatch(tool.toggleTool())}>
-      <Text variant="caption" numberOfLines={1}>
-        {detail}
-      </Text>
-    </MiniTransport>
+      onStop={() => dispatch(tool.toggleTool())}
+      detail={detail}
+    />
   ) : null;
 };
 
