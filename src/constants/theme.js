@@ -43,6 +43,8 @@ export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const radii = {card: 12, sheet: 24, pill: 999};
 
+export const opacities = {pressed: 0.65, disabled: 0.4};
+
 export const sizes = {touchTarget: 44, button: 56, header: 60};
 
 export const contentColumn = {

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {spacing} from '../../../constants/theme';
+import {opacities, spacing} from '../../../constants/theme';
 
 export default StyleSheet.create({
   group: {
@@ -10,5 +10,5 @@ export default StyleSheet.create({
   },
   knob: {width: '33%', alignItems: 'center'},
   target: {alignItems: 'center'},
-  disabled: {opacity: 0.4},
+  disabled: {opacity: opacities.disabled},
 });

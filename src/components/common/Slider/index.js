@@ -24,7 +24,8 @@ const Slider = ({
       valueText,
       onChange,
       disabled,
-    })}>
+    })}
+    style={disabled && styles.disabled}>
     <Text variant="caption" style={styles.label}>
       {definition.label}
     </Text>

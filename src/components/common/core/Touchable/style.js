@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {sizes} from '../../../../constants/theme';
+import {opacities, sizes} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   target: {
@@ -7,6 +7,6 @@ export default StyleSheet.create({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
-  pressed: {opacity: 0.65},
-  disabled: {opacity: 0.4},
+  pressed: {opacity: opacities.pressed},
+  disabled: {opacity: opacities.disabled},
 });

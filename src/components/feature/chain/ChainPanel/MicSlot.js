@@ -4,6 +4,9 @@ import {ROUTE_NAMES} from '../../../../constants/routeNames';
 import {getMicModel} from '../../../../domain/mics';
 import {selectAccess} from '../../../../stores/slices/entitlements';
 import {ListRow} from '../../../common';
+import MicDrawing from '../../mics/MicDrawing';
+
+const DRAWING_HEIGHT = 36;
 
 const describeMic = (chain, hasMicModeling) => {
   if (!hasMicModeling) {
@@ -20,7 +23,11 @@ const MicSlot = ({chain, trackId}) => {
   return (
     <ListRow
       icon="microphone"
-      isIconActive={hasMicModeling && chain.micModelId !== null}
+      leading={
+        hasMicModeling && chain.micModelId ? (
+          <MicDrawing micModelId={chain.micModelId} height={DRAWING_HEIGHT} />
+        ) : undefined
+      }
       title={getMicModel(chain.micModelId)?.name ?? 'No mic model'}
       subtitle={describeMic(chain, hasMicModeling)}
       trailingIcon={hasMicModeling ? 'chevron-right' : 'lock'}

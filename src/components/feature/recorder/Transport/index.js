@@ -60,8 +60,7 @@ const Transport = ({canRecord}) => {
       ) : (
         <TransportButton
           icon="skip-previous"
-          title="Start"
-          label="Go to start"
+          title="Rewind"
           onPress={() => dispatch(returnToStart())}
         />
       )}

@@ -15,9 +15,9 @@ const REOPEN_STEP = 'Open it, restore your purchases there, then come back.';
 // By the status of the mic app's record: why nothing is shared, and the next step.
 const EXPLANATIONS = {
   appMissing:
-    'The store reports no such purchase, and that app is not on this phone. Install it, restore your purchases there, then come back.',
+    'The store has reported no such purchase, and that app is not on this phone. Install it, restore your purchases there, then come back.',
   recordMissing:
-    'The store reports no such purchase, and that app has shared nothing on this phone yet. Install or open it, restore your purchases there, then come back.',
+    'The store has reported no such purchase, and that app has shared nothing on this phone yet. Install or open it, restore your purchases there, then come back.',
   notOwned: `That app reports no purchase on this phone. ${REOPEN_STEP}`,
   damaged: `What that app shared is damaged. ${REOPEN_STEP}`,
   tooLarge: `What that app shared is too large to be valid. ${REOPEN_STEP}`,
