@@ -37,7 +37,7 @@ export const fonts = {
 };
 
 // Text that cannot wrap or scroll away follows the system's text size less far.
-export const maxFontScales = {content: 1.6, compact: 1.2, tight: 1.1};
+export const maxFontScales = {content: 1.6, compact: 1.15, header: 1};
 
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 

@@ -8,7 +8,7 @@ export default StyleSheet.create({
     flexDirection: 'row',
     gap: 0,
     padding: 0,
-    marginBottom: spacing.sm,
+    marginVertical: spacing.xs,
   },
   main: {
     flex: 1,

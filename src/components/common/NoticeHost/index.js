@@ -5,17 +5,12 @@ import {AccessibilityInfo} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useDispatch} from 'react-redux';
-import {ROUTE_NAMES} from '../../../constants/routeNames';
-import {sizes, spacing} from '../../../constants/theme';
-import useCurrentRouteName from '../../../hooks/useCurrentRouteName';
 import {noticeShown} from '../../../stores/actions';
 import NoticeList from './NoticeList';
 
 const VISIBLE_MS = {success: 2500, info: 5000, error: 7000};
 // Notices this close together, as at launch, are shown together instead of replacing each other.
 const GROUPING_WINDOW_MS = 300;
-// A toast leaves the header's buttons reachable, except where record controls start right below it.
-const HEADER_COVERING_ROUTE_NAMES = [ROUTE_NAMES.recorder, ROUTE_NAMES.looper];
 
 const TOAST_CONFIG = {
   notices: ({isVisible, props, hide}) =>
@@ -26,9 +21,6 @@ const TOAST_CONFIG = {
 const NoticeHost = () => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const coversHeader = HEADER_COVERING_ROUTE_NAMES.includes(
-    useCurrentRouteName(),
-  );
 
   useEffect(() => {
     let notices = [];
@@ -49,12 +41,7 @@ const NoticeHost = () => {
     );
   }, [dispatch]);
 
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + (coversHeader ? spacing.xs : sizes.header)}
-    />
-  );
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top} />;
 };
 
 export default NoticeHost;

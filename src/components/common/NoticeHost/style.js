@@ -2,7 +2,8 @@ import {StyleSheet} from 'react-native';
 import {colors, contentColumn, sizes, spacing} from '../../../constants/theme';
 
 export default StyleSheet.create({
-  list: contentColumn,
+  list: {...contentColumn, marginTop: spacing.xs},
+  belowHeader: {marginTop: sizes.header},
   notice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -37,7 +37,7 @@ const Screen = ({
     <View style={styles.screen}>
       <Glow />
       <View style={[styles.fill, safeAreaStyle]}>
-        <MaxFontScaleContext value={maxFontScales.tight}>
+        <MaxFontScaleContext value={maxFontScales.header}>
           <Row style={[styles.column, styles.header]}>
             {!isTabScreen && (
               <IconButton

@@ -41,7 +41,7 @@ const EffectTile = ({
       disabled={isInUse}
       onPress={onPress}
       style={styles.tile}>
-      <MaxFontScaleContext value={maxFontScales.tight}>
+      <MaxFontScaleContext value={maxFontScales.compact}>
         <Card isSelected={isSelected} style={styles.card}>
           <IconBadge icon={effect.icon} isActive={isSelected} />
           <Text variant="smallLabel" isCentered>
