@@ -2,6 +2,7 @@ export {default as AxisLabel} from './AxisLabel';
 export {default as Card} from './Card';
 export {default as Chip} from './Chip';
 export {default as ChoiceGroup} from './ChoiceGroup';
+export {default as CompactTextArea} from './CompactTextArea';
 export {default as Button} from './core/Button';
 export {default as Icon} from './core/Icon';
 export {default as Surface} from './core/Surface';

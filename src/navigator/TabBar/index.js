@@ -1,12 +1,15 @@
 import {View} from 'react-native';
-import {IconBadge, Text, Touchable} from '../../components/common';
-import {maxFontScales} from '../../constants/theme';
-import MaxFontScaleContext from '../../context/MaxFontScaleContext';
+import {
+  CompactTextArea,
+  IconBadge,
+  Text,
+  Touchable,
+} from '../../components/common';
 import {TAB_ROUTES} from '../config/routes';
 import styles from './style';
 
 const TabBar = ({state, navigation, insets}) => (
-  <MaxFontScaleContext value={maxFontScales.compact}>
+  <CompactTextArea>
     <View style={styles.transports}>
       {TAB_ROUTES.map(
         ({name, miniTransport: Transport}, index) =>
@@ -46,7 +49,7 @@ const TabBar = ({state, navigation, insets}) => (
         })}
       </View>
     </View>
-  </MaxFontScaleContext>
+  </CompactTextArea>
 );
 
 export default TabBar;

@@ -2,6 +2,7 @@ import times from 'lodash/times';
 import {useDispatch, useSelector} from 'react-redux';
 import {
   Button,
+  CompactTextArea,
   IconButton,
   InlineNotice,
   Screen,
@@ -72,9 +73,11 @@ const LooperScreen = () => {
           message="Use headphones, or the mic records the speaker."
         />
       )}
-      {times(LANE_COUNT, index => (
-        <LoopLane key={index} index={index} />
-      ))}
+      <CompactTextArea>
+        {times(LANE_COUNT, index => (
+          <LoopLane key={index} index={index} />
+        ))}
+      </CompactTextArea>
       <LiveFavorites />
     </Screen>
   );

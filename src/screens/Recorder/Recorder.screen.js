@@ -1,7 +1,7 @@
 import {useNavigationState} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {Chip, Screen} from '../../components/common';
+import {Chip, CompactTextArea, Screen} from '../../components/common';
 import ExportSheet from '../../components/feature/recorder/ExportSheet';
 import LaneList from '../../components/feature/recorder/LaneList';
 import TimelineHeader from '../../components/feature/recorder/TimelineHeader';
@@ -53,7 +53,9 @@ const RecorderScreen = ({navigation, route}) => {
         </>
       }
       footer={<Transport canRecord />}>
-      <TimelineHeader view={view} />
+      <CompactTextArea>
+        <TimelineHeader view={view} />
+      </CompactTextArea>
       <LaneList key={projectId} view={view} />
       {isExportOpen && <ExportSheet onClose={() => setIsExportOpen(false)} />}
     </Screen>

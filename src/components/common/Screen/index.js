@@ -6,6 +6,7 @@ import {ScrollView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {maxFontScales} from '../../../constants/theme';
 import MaxFontScaleContext from '../../../context/MaxFontScaleContext';
+import CompactTextArea from '../CompactTextArea';
 import Text from '../core/Text';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -68,9 +69,9 @@ const Screen = ({
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
         {footer && (
-          <MaxFontScaleContext value={maxFontScales.compact}>
+          <CompactTextArea>
             <View style={[styles.column, styles.footer]}>{footer}</View>
-          </MaxFontScaleContext>
+          </CompactTextArea>
         )}
       </View>
     </View>

@@ -1,7 +1,5 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {maxFontScales} from '../../../../constants/theme';
-import MaxFontScaleContext from '../../../../context/MaxFontScaleContext';
 import {
   findConflictingSlotIndex,
   isEffectLocked,
@@ -11,6 +9,7 @@ import {selectAccess} from '../../../../stores/slices/entitlements';
 import {
   Button,
   Card,
+  CompactTextArea,
   Icon,
   IconBadge,
   Sheet,
@@ -41,7 +40,7 @@ const EffectTile = ({
       disabled={isInUse}
       onPress={onPress}
       style={styles.tile}>
-      <MaxFontScaleContext value={maxFontScales.compact}>
+      <CompactTextArea>
         <Card isSelected={isSelected} style={styles.card}>
           <IconBadge icon={effect.icon} isActive={isSelected} />
           <Text variant="smallLabel" isCentered>
@@ -54,7 +53,7 @@ const EffectTile = ({
             </View>
           )}
         </Card>
-      </MaxFontScaleContext>
+      </CompactTextArea>
     </Touchable>
   );
 };

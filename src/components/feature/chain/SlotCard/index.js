@@ -1,11 +1,10 @@
 import {View} from 'react-native';
-import {maxFontScales} from '../../../../constants/theme';
-import MaxFontScaleContext from '../../../../context/MaxFontScaleContext';
 import {getEffect} from '../../../../domain/effects';
 import {summarizeSlot} from '../../../../domain/slotSummary';
 import {
   Card,
   Chip,
+  CompactTextArea,
   IconBadge,
   IconButton,
   Text,
@@ -24,7 +23,7 @@ const SlotCard = ({slot, isLocked, onPick, onEdit, onToggle, onUnlock}) => {
   const slotNumber = slot.index + 1;
 
   return (
-    <MaxFontScaleContext value={maxFontScales.compact}>
+    <CompactTextArea>
       <Card isActive={isActive} style={styles.card}>
         <Touchable
           label={`Slot ${slotNumber}: ${name}${isLocked ? ', locked' : ''}`}
@@ -71,7 +70,7 @@ const SlotCard = ({slot, isLocked, onPick, onEdit, onToggle, onUnlock}) => {
           </>
         )}
       </Card>
-    </MaxFontScaleContext>
+    </CompactTextArea>
   );
 };
 

@@ -7,7 +7,15 @@ import {
   MIC_SETTING_DEFINITIONS,
   resolveEngineMic,
 } from '../../../../domain/mics';
-import {Card, Knob, KnobGroup, ResponseCurve, Row, Text} from '../../../common';
+import {
+  Card,
+  CompactTextArea,
+  Knob,
+  KnobGroup,
+  ResponseCurve,
+  Row,
+  Text,
+} from '../../../common';
 import CompareChip from './CompareChip';
 import styles from './style';
 
@@ -23,14 +31,16 @@ const MicModelCard = ({chain, editChain, canCompare}) => {
   return (
     <Card isActive={Boolean(model)}>
       <View>
-        <Row style={styles.header}>
-          <Text variant="heading" role="heading" style={styles.name}>
-            {name}
-          </Text>
-          {canCompare && (
-            <CompareChip isCompared={isCompared} disabled={!model} />
-          )}
-        </Row>
+        <CompactTextArea>
+          <Row style={styles.header}>
+            <Text variant="heading" role="heading" style={styles.name}>
+              {name}
+            </Text>
+            {canCompare && (
+              <CompareChip isCompared={isCompared} disabled={!model} />
+            )}
+          </Row>
+        </CompactTextArea>
         <Text variant="caption">
           {model ? describeMicType(model) : 'Choose a mic below to hear it'}
         </Text>
