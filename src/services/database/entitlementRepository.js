@@ -1,13 +1,10 @@
 export const loadEntitlements = async database => {
   const records = await database.query('SELECT * FROM entitlements', []);
   return records.map(record => ({
-    productId: record.product_id,
-    source: record.source,
+    ...record,
     owned: Boolean(record.owned),
-    verifiedAt: record.verified_at,
-    isGrantedByStore: Boolean(record.is_granted_by_store),
-    isGrantedByRecord: Boolean(record.is_granted_by_record),
-    missingSince: record.missing_since,
+    isGrantedByStore: Boolean(record.isGrantedByStore),
+    isGrantedByRecord: Boolean(record.isGrantedByRecord),
   }));
 };
 
@@ -16,8 +13,8 @@ export const saveEntitlements = (database, rows) =>
     for (const row of rows) {
       await run(
         `INSERT OR REPLACE INTO entitlements (
-           product_id, source, owned, verified_at,
-           is_granted_by_store, is_granted_by_record, missing_since
+           productId, source, owned, verifiedAt,
+           isGrantedByStore, isGrantedByRecord, missingSince
          ) VALUES (?, ?, ?, ?, ?, ?, ?)`,
         [
           row.productId,
