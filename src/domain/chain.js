@@ -70,8 +70,6 @@ export const chainSchema = z.object({
   micSettings: micSettingsSchema,
 });
 
-export const createEmptySlots = () => padAndIndexSlots([]);
-
 /** Returns the index of the slot other than `index` that holds `effectType`, or -1. */
 export const findConflictingSlotIndex = (slots, index, effectType) =>
   slots.findIndex(

@@ -12,7 +12,7 @@ const SUMMARIZERS = {
   pitchFix: (params, formatParam) => [formatKey(params), formatParam('speed')],
   choir: (params, formatParam) => [
     formatCount(params.voices, 'voice'),
-    formatParam('mix'),
+    params.scale ? formatKey(params) : formatParam('mix'),
   ],
   morph: (params, formatParam) => [`Formant ${formatParam('formant')}`],
   deEsser: (params, formatParam) => ['frequency', 'reduction'].map(formatParam),
