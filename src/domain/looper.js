@@ -1,6 +1,9 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import findLast from 'lodash/findLast';
+import {z} from 'zod';
 import {formatCount} from './parameters';
+import {volumeSchema} from './recorder/schemas';
+import {settingsSchema} from './settings';
 
 // A loop is {bpm, beatsPerBar, lengthBars}, where lengthBars is null until the first take ends.
 //
@@ -68,3 +71,25 @@ export const createStoredLane = ({versions, ...lane}, loop) => {
     ? {...lane, state: 'stopped', filePath: version.filePath, loop}
     : {...lane, state: 'empty', filePath: null, loop: null};
 };
+
+const loopSchema = z.object({
+  bpm: settingsSchema.shape.metronomeBpm,
+  beatsPerBar: settingsSchema.shape.beatsPerBar,
+  lengthBars: z.int().min(1).catch(1),
+});
+
+const limitLoopLength = loop => ({
+  ...loop,
+  lengthBars: Math.min(loop.lengthBars, getMaxLoopLength(loop).lengthBars),
+});
+
+/** Returns a stored lane with values that the core accepts in place of any damaged ones. */
+export const repairStoredLane = ({index, volume, mute, filePath, loop}) => ({
+  id: createLane(index).id,
+  index,
+  state: filePath ? 'stopped' : 'empty',
+  volume: volumeSchema.parse(volume),
+  mute: Boolean(mute),
+  filePath,
+  loop: filePath ? limitLoopLength(loopSchema.parse(loop)) : null,
+});

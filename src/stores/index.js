@@ -1,8 +1,10 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {persistStore} from 'redux-persist';
-import {appStopped, noticeShown} from './actions';
-import {createDebouncedStorage} from './createDebouncedStorage';
-import {addCleanup} from './lifecycle';
+import {createSerialQueue} from '../utils/createSerialQueue';
+import {appStopped} from './actions';
+import {createBufferedStorage} from './createBufferedStorage';
+import {reportFailure, saveOnChange, showError} from './lifecycle';
 import {createRootReducer} from './reducers';
 import {startAudio} from './slices/audio/startAudio';
 import {startEntitlements} from './slices/entitlements';
@@ -14,27 +16,34 @@ import {startRecorder} from './slices/recorder/startRecorder';
 import {startTools} from './slices/tools/startTools';
 
 // Unlocks load first, so that nothing shows or sounds locked by mistake.
-const STARTUP_THUNKS = [
-  startEntitlements,
-  startPresets,
-  startLive,
-  startAudio,
-  startRecorder,
-  startLooper,
-  startTools,
-  startMidi,
-];
+const STARTUP_THUNKS_BY_FEATURE_NAME = {
+  Unlocks: startEntitlements,
+  Presets: startPresets,
+  'The effects': startLive,
+  Audio: startAudio,
+  'The recorder': startRecorder,
+  'The looper': startLooper,
+  'The metronome': startTools,
+  MIDI: startMidi,
+};
 
-/** Returns the store, with `start` to load it and connect it to `services`, and `stop` to disconnect. */
+// The slices themselves cannot be compared: redux-persist copies them on each flush.
+const selectPersistedValues = ({live, settings, tools}) =>
+  [live, settings, tools].flatMap(Object.values);
+
+/**
+ * Returns the store, with `start` to load it and connect it to `services`, and `stop` to disconnect.
+ * `start` rejects only if the database cannot be opened. Any other failure becomes a notice.
+ */
 export const createAppStore = services => {
   const createErrorHandler = message => error =>
-    store.dispatch(
-      noticeShown({kind: 'error', message: `${message} (${error.message})`}),
-    );
+    store.dispatch(showError(message, error));
 
-  const storage = createDebouncedStorage(
+  const storage = createBufferedStorage(
     services.settingsStorage,
-    createErrorHandler('Your settings could not be saved.'),
+    createErrorHandler(
+      'Your settings could not be read, so the defaults apply until the app restarts.',
+    ),
   );
   const listeners = createListenerMiddleware({
     extra: services,
@@ -51,20 +60,35 @@ export const createAppStore = services => {
       }).concat(listeners.middleware),
   });
 
-  const start = async () => {
+  const persistSettings = async () => {
     let persistor;
     await new Promise(resolve => {
       persistor = persistStore(store, null, resolve);
     });
-    const flushStorage = async () => {
-      await persistor.flush();
-      await storage.flush();
-    };
+    const enqueueWrite = createSerialQueue();
+    const saveSettings = () =>
+      store.dispatch(
+        reportFailure('Your settings could not be saved.', async () => {
+          await persistor.flush();
+          await enqueueWrite(storage.flush);
+        }),
+      );
     store.dispatch(
-      addCleanup(services.appState.subscribe(flushStorage), flushStorage),
+      saveOnChange(selectPersistedValues, saveSettings, shallowEqual),
     );
-    for (const startFeature of STARTUP_THUNKS) {
-      await store.dispatch(startFeature());
+  };
+
+  const start = async () => {
+    await services.database.open();
+    await persistSettings();
+    for (const [featureName, startFeature] of Object.entries(
+      STARTUP_THUNKS_BY_FEATURE_NAME,
+    )) {
+      await store.dispatch(
+        reportFailure(`${featureName} did not start fully.`, () =>
+          store.dispatch(startFeature()),
+        ),
+      );
     }
   };
 

@@ -1,5 +1,8 @@
 import {addListener} from '@reduxjs/toolkit';
+import debounce from 'lodash/debounce';
 import {appStopped, noticeShown} from './actions';
+
+const SAVE_DELAY_MS = 400;
 
 /** Calls `onChange(value, previousValue)` now, and again whenever `selector`'s result changes. */
 export const observeState =
@@ -26,15 +29,36 @@ export const addCleanup = (...cleanups) =>
     effect: () => cleanups.forEach(cleanup => cleanup()),
   });
 
+/**
+ * Calls `save` once `selector`'s result has stopped changing, and when the app leaves the screen,
+ * returns or stops, which retries a failed save. `save` must write nothing that is already stored.
+ */
+export const saveOnChange =
+  (selector, save, isEqual) =>
+  (dispatch, getState, {appState}) => {
+    const scheduleSave = debounce(save, SAVE_DELAY_MS);
+    const saveNow = () => {
+      scheduleSave.cancel();
+      return save();
+    };
+    // Android suspends JavaScript timers off screen, and can end the process before they resume.
+    const handleChange = () =>
+      getState().audio.isForeground ? scheduleSave() : saveNow();
+
+    dispatch(observeState(selector, handleChange, isEqual));
+    dispatch(addCleanup(appState.subscribe(saveNow), saveNow));
+  };
+
+export const showError = (message, error) =>
+  noticeShown({kind: 'error', message: `${message} (${error.message})`});
+
 /** Runs `task`, showing `message` with the cause if it rejects. Resolves to whether it succeeded. */
 export const reportFailure = (message, task) => async dispatch => {
   try {
     await task();
     return true;
   } catch (error) {
-    dispatch(
-      noticeShown({kind: 'error', message: `${message} (${error.message})`}),
-    );
+    dispatch(showError(message, error));
     return false;
   }
 };

@@ -18,5 +18,11 @@ export const launchStore = async (phone = createTestPhone()) => {
   phone.addExitHandler(stop);
   await start();
   await waitUntil(() => store.getState().audio.route);
-  return {phone, notices, dispatch: store.dispatch, getState: store.getState};
+  return {
+    phone,
+    notices,
+    stop,
+    dispatch: store.dispatch,
+    getState: store.getState,
+  };
 };

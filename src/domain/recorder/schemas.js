@@ -13,7 +13,7 @@ const idSchema = z.string();
 const pathSchema = z.string().min(1);
 const frameSchema = z.int().min(0);
 const flagSchema = z.coerce.boolean().catch(false);
-const volumeSchema = z.number().min(0).max(MAX_VOLUME).catch(1);
+export const volumeSchema = z.number().min(0).max(MAX_VOLUME).catch(1);
 
 const regionSchema = z
   .object({startFrame: frameSchema, endFrame: frameSchema})

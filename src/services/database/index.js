@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {createCodedError} from '../../utils/errors';
 import MIGRATIONS from './migrations';
@@ -43,6 +44,8 @@ const openAndMigrate = async openConnection => {
   try {
     const connection = await openConnection();
     await connection.execAsync('PRAGMA foreign_keys = ON');
+    // SQLite parses the schema on the first query, and only then finds that it is corrupt.
+    await connection.getAllAsync('SELECT COUNT(*) FROM sqlite_master', []);
     await migrateDatabase(connection);
     return connection;
   } catch (error) {
@@ -71,6 +74,7 @@ export const createDatabase = openConnection => {
     });
 
   return {
+    open: () => runQueued(noop),
     query: (sql, params) =>
       runQueued(connection =>
         createStatementRunner(connection).query(sql, params),

@@ -1,11 +1,8 @@
+import {repairStoredLane} from '../../domain/looper';
+
 export const readLoopLanes = async database =>
-  (await database.query('SELECT * FROM loopLanes')).map(
-    ({laneIndex, mute, lengthBars, bpm, beatsPerBar, ...row}) => ({
-      ...row,
-      index: laneIndex,
-      mute: Boolean(mute),
-      loop: row.filePath && {lengthBars, bpm, beatsPerBar},
-    }),
+  (await database.query('SELECT * FROM loopLanes')).map(row =>
+    repairStoredLane({...row, index: row.laneIndex, loop: row}),
   );
 
 export const writeLoopLanes = (database, lanes) =>

@@ -86,7 +86,11 @@ export const selectStreamOptions = state => {
   const requiredMode = isForeground
     ? 'microphone'
     : selectBackgroundMode(state);
-  if (streamFault || requiredMode === 'none') {
+  if (
+    streamFault ||
+    requiredMode === 'none' ||
+    microphonePermission === 'unknown'
+  ) {
     return null;
   }
   return {

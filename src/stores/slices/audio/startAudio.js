@@ -1,6 +1,6 @@
 import {shallowEqual} from 'react-redux';
 import {noticeShown} from '../../actions';
-import {addCleanup, observeState} from '../../lifecycle';
+import {addCleanup, observeState, reportFailure} from '../../lifecycle';
 import {settingsChanged} from '../settings';
 import {
   selectBackgroundMode,
@@ -93,10 +93,27 @@ const handleAppStateChange =
 const requestMicrophone =
   () =>
   async (dispatch, getState, {permissions}) => {
-    const status = await permissions.check('microphone');
-    const microphonePermission =
-      status === 'denied' ? await permissions.request('microphone') : status;
+    let microphonePermission = 'denied';
+    await dispatch(
+      reportFailure('The microphone could not be requested.', async () => {
+        const status = await permissions.check('microphone');
+        microphonePermission =
+          status === 'denied'
+            ? await permissions.request('microphone')
+            : status;
+      }),
+    );
     dispatch(audioStateChanged({microphonePermission}));
+  };
+
+const loadDevices =
+  () =>
+  async (dispatch, getState, {audio}) => {
+    const [devices, capabilities] = await Promise.all([
+      audio.listDevices(),
+      audio.getCapabilities(),
+    ]);
+    dispatch(audioStateChanged({devices, capabilities}));
   };
 
 const selectInputOptions = ({settings}) => ({
@@ -163,15 +180,20 @@ export const startAudio =
         ),
       ),
     );
-    const [devices, capabilities] = await Promise.all([
-      audio.listDevices(),
-      audio.getCapabilities(),
-    ]);
-    dispatch(audioStateChanged({devices, capabilities}));
+    await dispatch(
+      reportFailure('Your audio devices could not be listed.', () =>
+        dispatch(loadDevices()),
+      ),
+    );
     if (selectIsSavedDeviceMissing(getState())) {
       dispatch(muteMonitor('Your saved audio device is not connected'));
     }
-    await dispatch(syncAudioSettings());
+    await dispatch(
+      reportFailure('An audio setting did not take effect.', () =>
+        dispatch(syncAudioSettings()),
+      ),
+    );
+    dispatch(syncStream());
     // Not awaited: Live shows behind the system's permission prompt.
-    dispatch(requestMicrophone()).then(() => dispatch(syncStream()));
+    dispatch(requestMicrophone());
   };

@@ -5,7 +5,7 @@ import {
   saveEntitlements,
 } from '../../../services/database/entitlementRepository';
 import {noticeShown} from '../../actions';
-import {addCleanup} from '../../lifecycle';
+import {addCleanup, reportFailure} from '../../lifecycle';
 import {
   createAccessChangeNotice,
   createPurchaseErrorNotice,
@@ -80,7 +80,12 @@ const checkQuietly = purchases =>
 export const startEntitlements =
   () =>
   async (dispatch, getState, {appState, database, purchases}) => {
-    dispatch(cacheLoaded(await loadEntitlements(database)));
+    await dispatch(
+      reportFailure(
+        'Your saved unlocks could not be read. They return when the store is reached.',
+        async () => dispatch(cacheLoaded(await loadEntitlements(database))),
+      ),
+    );
     dispatch(
       addCleanup(
         purchases.onEntitlementChange(report => dispatch(handleReport(report))),

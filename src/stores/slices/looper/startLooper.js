@@ -9,7 +9,7 @@ import {
 import {createRecordingStopNotice} from '../../../domain/recorder/messages';
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {noticeShown} from '../../actions';
-import {addCleanup, observeState} from '../../lifecycle';
+import {addCleanup, observeState, reportFailure} from '../../lifecycle';
 import {audioActivityChanged} from '../audio';
 import {selectAccess} from '../entitlements';
 import {queueLooperAction} from './actionQueue';
@@ -19,7 +19,7 @@ import {
   selectLanes,
   selectVersions,
 } from './selectors';
-import {restoreStoredLanes, saveLanesAutomatically} from './storage';
+import {startLoopStorage} from './storage';
 import {stopLooper} from './thunks';
 import {laneChanged, passEnded, versionChanged} from '.';
 
@@ -129,8 +129,12 @@ export const startLooper =
         ),
       ),
     );
-    await dispatch(restoreStoredLanes());
-    dispatch(saveLanesAutomatically());
+    await dispatch(
+      reportFailure(
+        'Your loop could not be opened, and a new one may not be saved.',
+        () => dispatch(startLoopStorage()),
+      ),
+    );
     dispatch(
       observeState(selectActivityMode, mode =>
         dispatch(audioActivityChanged({source: 'looper', mode})),

@@ -1,5 +1,4 @@
 import {createSelector} from '@reduxjs/toolkit';
-import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
 import uuid from 'react-native-uuid';
@@ -12,7 +11,8 @@ import {
   deleteUnreferencedFiles,
   resolveDocumentPath,
 } from '../../../services/documentFiles';
-import {addCleanup, observeState, reportFailure} from '../../lifecycle';
+import {createSerialQueue} from '../../../utils/createSerialQueue';
+import {observeState, reportFailure, saveOnChange} from '../../lifecycle';
 import {
   selectLanes,
   selectLoop,
@@ -22,8 +22,6 @@ import {
 import {storedLanesRead} from '.';
 
 export const LOOP_DIRECTORY = 'loops';
-
-const MIX_SAVE_DELAY_MS = 400;
 
 export const createLoopFilePath = () => `${LOOP_DIRECTORY}/${uuid.v4()}.wav`;
 
@@ -51,54 +49,53 @@ const deleteUnusedFiles =
       ),
     );
 
-export const restoreStoredLanes =
-  () =>
-  async (dispatch, getState, {database, files}) => {
-    await files.createDirectory(resolveDocumentPath(files, LOOP_DIRECTORY));
-    dispatch(storedLanesRead(await readLoopLanes(database)));
-    await dispatch(deleteUnusedFiles());
-    const lanes = selectLanes(getState()).filter(lane => !isLaneEmpty(lane));
-    await dispatch(
-      reportFailure('Your loop could not be opened.', () =>
-        Promise.all(lanes.map(lane => dispatch(loadLaneAudio(lane)))),
-      ),
-    );
-  };
-
 const selectStoredFilePaths = createSelector([selectStoredLanes], lanes =>
   map(lanes, 'filePath'),
 );
 
 /** Writes the rows at once when a lane's file changes, and otherwise once the sliders rest. */
-export const saveLanesAutomatically =
+const saveLanesAutomatically =
   () =>
-  (dispatch, getState, {appState, database}) => {
-    const scheduleSave = debounce(
-      () =>
-        dispatch(
-          reportFailure('Your loop could not be saved.', () =>
-            writeLoopLanes(database, selectStoredLanes(getState())),
-          ),
-        ),
-      MIX_SAVE_DELAY_MS,
-    );
-    const saveFileChange = async () => {
-      scheduleSave();
-      await scheduleSave.flush();
-      await dispatch(deleteUnusedFiles());
+  (dispatch, getState, {database}) => {
+    const enqueueWrite = createSerialQueue();
+    let savedLanes = selectStoredLanes(getState());
+    const writeChangedLanes = async () => {
+      const lanes = selectStoredLanes(getState());
+      if (!isEqual(lanes, savedLanes)) {
+        await writeLoopLanes(database, lanes);
+        savedLanes = lanes;
+      }
     };
-    const observeChanges = (selector, onChange) =>
+    const saveLanes = () =>
       dispatch(
-        observeState(
-          selector,
-          (value, previousValue) => previousValue && onChange(),
-          isEqual,
+        reportFailure('Your loop could not be saved.', () =>
+          enqueueWrite(writeChangedLanes),
         ),
       );
+    const saveFileChange = async () => {
+      await saveLanes();
+      await dispatch(deleteUnusedFiles());
+    };
 
-    observeChanges(selectStoredLanes, scheduleSave);
-    observeChanges(selectStoredFilePaths, saveFileChange);
-    dispatch(
-      addCleanup(appState.subscribe(scheduleSave.flush), scheduleSave.flush),
+    dispatch(saveOnChange(selectStoredLanes, saveLanes, isEqual));
+    return dispatch(
+      observeState(selectStoredFilePaths, saveFileChange, isEqual),
+    );
+  };
+
+/** Restores the stored loop and keeps it saved. If its rows cannot be read, they are left alone. */
+export const startLoopStorage =
+  () =>
+  async (dispatch, getState, {audio, database, files}) => {
+    await files.createDirectory(resolveDocumentPath(files, LOOP_DIRECTORY));
+    dispatch(storedLanesRead(await readLoopLanes(database)));
+    await dispatch(saveLanesAutomatically());
+    // The core outlives an Android activity, so an empty lane can still hold an unsaved pass.
+    await Promise.all(
+      selectLanes(getState()).map(lane =>
+        isLaneEmpty(lane)
+          ? audio.clearLoopLane({laneIndex: lane.index})
+          : dispatch(loadLaneAudio(lane)),
+      ),
     );
   };

@@ -6,7 +6,7 @@ import {
   isPress,
 } from '../../../domain/midi/pedals';
 import {getMidiTarget} from '../../../domain/midi/targets';
-import {addCleanup, observeState} from '../../lifecycle';
+import {addCleanup, observeState, reportFailure} from '../../lifecycle';
 import {createLearnSession} from './createLearnSession';
 import {createTargetDriver} from './createTargetDriver';
 import {finishLearn, loadMappings, saveMapping} from './thunks';
@@ -74,7 +74,11 @@ export const startMidi =
       dispatch(midiDevicesChanged(devices));
     };
 
-    await dispatch(loadMappings());
+    await dispatch(
+      reportFailure('Your MIDI mappings could not be read.', () =>
+        dispatch(loadMappings()),
+      ),
+    );
     dispatch(observeState(state => state.midi.learnTargetId, setLearnTarget));
     dispatch(
       addCleanup(

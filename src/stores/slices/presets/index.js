@@ -8,7 +8,12 @@ const presetsSlice = createSlice({
   name: 'presets',
   initialState: {userPresets: [], favoriteIds: FAVORITE_SLOTS.map(() => null)},
   reducers: {
-    presetsRead: (state, {payload}) => payload,
+    presetsRead: (state, {payload}) => {
+      state.userPresets = payload;
+    },
+    favoritesRead: (state, {payload}) => {
+      state.favoriteIds = payload;
+    },
     presetSaved: (state, {payload: preset}) => {
       state.userPresets = [...omitPreset(state.userPresets, preset.id), preset];
     },
@@ -24,7 +29,12 @@ const presetsSlice = createSlice({
   },
 });
 
-export const {presetsRead, presetSaved, presetRemoved, favoriteAssigned} =
-  presetsSlice.actions;
+export const {
+  presetsRead,
+  favoritesRead,
+  presetSaved,
+  presetRemoved,
+  favoriteAssigned,
+} = presetsSlice.actions;
 
 export default presetsSlice.reducer;

@@ -19,18 +19,19 @@ import {
   selectPresets,
   selectUserPresets,
 } from './selectors';
-import {favoriteAssigned, presetRemoved, presetSaved, presetsRead} from '.';
+import {
+  favoriteAssigned,
+  favoritesRead,
+  presetRemoved,
+  presetSaved,
+  presetsRead,
+} from '.';
 
-export const startPresets =
+const loadUserPresets =
   () =>
   async (dispatch, getState, {database}) => {
     const {presets, damagedNames} = await readUserPresets(database);
-    dispatch(
-      presetsRead({
-        userPresets: presets,
-        favoriteIds: await readFavoriteIds(database),
-      }),
-    );
+    dispatch(presetsRead(presets));
     if (damagedNames.length > 0) {
       const names = damagedNames.map(name => `“${name}”`).join(', ');
       dispatch(
@@ -40,6 +41,21 @@ export const startPresets =
         }),
       );
     }
+  };
+
+export const startPresets =
+  () =>
+  async (dispatch, getState, {database}) => {
+    await dispatch(
+      reportFailure('Your presets could not be read.', () =>
+        dispatch(loadUserPresets()),
+      ),
+    );
+    await dispatch(
+      reportFailure('Your favorites could not be read.', async () =>
+        dispatch(favoritesRead(await readFavoriteIds(database))),
+      ),
+    );
   };
 
 /** Loads at once, as a performer needs. Unsaved edits can be brought back from the notice. */

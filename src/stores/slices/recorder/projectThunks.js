@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import map from 'lodash/map';
 import uuid from 'react-native-uuid';
 import {formatCount} from '../../../domain/parameters';
 import {
@@ -15,14 +16,20 @@ import {
 } from '../../../services/database/projectRepository';
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {noticeShown} from '../../actions';
+import {reportFailure} from '../../lifecycle';
 import {selectRoute} from '../audio/selectors';
 import {settingsChanged} from '../settings';
 import {selectTempoBpm} from '../tools/selectors';
-import {queueAction, queueIdleAction, queueSave} from './actionQueue';
+import {
+  queueAction,
+  queueIdleAction,
+  queueSave,
+  showFailure,
+} from './actionQueue';
 import {stopPlayback} from './playback';
 import {selectProject} from './selectors';
 import {cleanUpFiles, saveProject} from './storage';
-import {recoverTakes} from './takes';
+import {recoverOrphanedTakes, recoverTakes} from './takes';
 import {createTrack} from './trackThunks';
 import {fileFoundMissing, projectChanged, projectOpened} from '.';
 
@@ -77,24 +84,55 @@ const loadProject =
     await dispatch(markMissingFiles());
   };
 
-/** Opens the project with a take to recover, else the last one used, else the newest, else a new one. */
-export const loadDefaultProject =
+/** Opens the project with a take to recover, else the last one used, else the newest. */
+const loadPreferredProject = summaries => (dispatch, getState) => {
+  const summary =
+    summaries.find(({pendingTakeCount}) => pendingTakeCount > 0) ??
+    summaries.find(({id}) => id === getState().settings.lastProjectId) ??
+    summaries[0];
+  return dispatch(loadProject(summary.id));
+};
+
+/**
+ * Opens a stored project, or a new one if there is none or it cannot be read. Resolves to the number
+ * of stored projects, or to null if they cannot be listed.
+ */
+const loadDefaultProject =
   () =>
   async (dispatch, getState, {database}) => {
-    const summaries = await readProjectSummaries(database);
-    const summary =
-      summaries.find(({pendingTakeCount}) => pendingTakeCount > 0) ??
-      summaries.find(({id}) => id === getState().settings.lastProjectId) ??
-      summaries[0];
+    let summaries = null;
+    try {
+      summaries = await readProjectSummaries(database);
+      if (summaries.length > 0) {
+        await dispatch(loadPreferredProject(summaries));
+        return summaries.length;
+      }
+    } catch (error) {
+      dispatch(
+        showFailure(
+          'Your project could not be read. Its audio is kept.',
+          error,
+        ),
+      );
+    }
+    const name = suggestProjectName(map(summaries, 'name'));
     await dispatch(
-      summary
-        ? loadProject(summary.id)
-        : replaceOpenProject(
-            createEmptyProject(getState(), suggestProjectName([])),
-            null,
-          ),
+      replaceOpenProject(createEmptyProject(getState(), name), null),
     );
+    return summaries?.length ?? null;
   };
+
+export const loadLaunchProject = () => async dispatch => {
+  const storedProjectCount = await dispatch(loadDefaultProject());
+  // SQLite opens a missing or emptied file as a new database, which refers to none of the takes.
+  if (storedProjectCount === 0) {
+    await dispatch(
+      reportFailure('Earlier takes could not be listed.', () =>
+        dispatch(recoverOrphanedTakes()),
+      ),
+    );
+  }
+};
 
 export const listProjects =
   () =>

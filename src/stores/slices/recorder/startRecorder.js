@@ -1,14 +1,20 @@
-import debounce from 'lodash/debounce';
+import {createSelector} from '@reduxjs/toolkit';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
+import {shallowEqual} from 'react-redux';
 import {hasClips, isFollowingLive} from '../../../domain/recorder/project';
 import {resolveDocumentPath} from '../../../services/documentFiles';
-import {addCleanup, observeState} from '../../lifecycle';
+import {
+  addCleanup,
+  observeState,
+  reportFailure,
+  saveOnChange,
+} from '../../lifecycle';
 import {selectEffectiveLiveChain} from '../live/selectors';
 import {selectTempoBpm} from '../tools/selectors';
 import {queueSave} from './actionQueue';
 import {manageFreezing} from './freezing';
-import {loadDefaultProject} from './projectThunks';
+import {loadLaunchProject} from './projectThunks';
 import {handleRecordingStopped} from './recording';
 import {
   selectEndFrame,
@@ -27,37 +33,31 @@ import {
   recorderStateChanged,
 } from '.';
 
-const SAVE_DELAY_MS = 400;
+const selectProjectAndFilePaths = createSelector(
+  [selectProject, selectReferencedFilePaths],
+  (project, filePaths) => [project, ...filePaths],
+);
 
 /** Saves, and removes the files that are no longer needed, once the controls have come to rest. */
-const saveAutomatically =
-  () =>
-  (dispatch, getState, {appState}) => {
-    let needsCleanUp = false;
-    const scheduleSave = debounce(async () => {
-      await dispatch(queueSave());
-      if (needsCleanUp) {
-        needsCleanUp = false;
-        await dispatch(cleanUpFiles());
-      }
-    }, SAVE_DELAY_MS);
-
-    dispatch(observeState(selectProject, scheduleSave));
-    dispatch(
-      observeState(selectReferencedFilePaths, (paths, previousPaths) => {
-        if (difference(previousPaths, paths).length > 0) {
-          needsCleanUp = true;
-          scheduleSave();
-        }
-      }),
-    );
-    dispatch(
-      addCleanup(
-        appState.subscribe(() => dispatch(queueSave())),
-        scheduleSave.flush,
-      ),
-    );
+const saveAutomatically = () => dispatch => {
+  let needsCleanUp = false;
+  const saveAndCleanUp = async () => {
+    await dispatch(queueSave());
+    if (needsCleanUp) {
+      needsCleanUp = false;
+      await dispatch(cleanUpFiles());
+    }
   };
+
+  dispatch(
+    observeState(selectReferencedFilePaths, (paths, previousPaths) => {
+      needsCleanUp ||= difference(previousPaths, paths).length > 0;
+    }),
+  );
+  dispatch(
+    saveOnChange(selectProjectAndFilePaths, saveAndCleanUp, shallowEqual),
+  );
+};
 
 const selectChainToFollow = state => {
   const chain = selectEffectiveLiveChain(state);
@@ -105,8 +105,12 @@ const keepPlayheadInProject = () => (dispatch, getState) =>
 export const startRecorder =
   () =>
   async (dispatch, getState, {audio, files}) => {
-    await files.createDirectory(resolveDocumentPath(files, RECORDER_DIRECTORY));
-    await dispatch(loadDefaultProject());
+    await dispatch(
+      reportFailure('The recorder cannot store audio.', () =>
+        files.createDirectory(resolveDocumentPath(files, RECORDER_DIRECTORY)),
+      ),
+    );
+    await dispatch(loadLaunchProject());
     await dispatch(queueSave());
     await dispatch(cleanUpFiles());
 

@@ -3,7 +3,10 @@ import {
   readStoredFilePaths,
   writeProject,
 } from '../../../services/database/projectRepository';
-import {deleteUnreferencedFiles} from '../../../services/documentFiles';
+import {
+  deleteUnreferencedFiles,
+  resolveDocumentPath,
+} from '../../../services/documentFiles';
 import {reportFailure} from '../../lifecycle';
 import {selectReferencedFilePaths} from './selectors';
 import {recorderStateChanged} from '.';
@@ -13,6 +16,11 @@ export const RECORDER_DIRECTORY = 'recorder';
 /** The path must be in the state before its file exists, or a clean-up could delete the file. */
 export const createFilePath = kind =>
   `${RECORDER_DIRECTORY}/${kind}-${uuid.v4()}.wav`;
+
+export const listTakeFilePaths = async files =>
+  (await files.listFileNames(resolveDocumentPath(files, RECORDER_DIRECTORY)))
+    .filter(fileName => fileName.startsWith('take-'))
+    .map(fileName => `${RECORDER_DIRECTORY}/${fileName}`);
 
 /** Call this from a queued action only, so that saves never overlap. */
 export const saveProject =

@@ -1,14 +1,17 @@
 import differenceBy from 'lodash/differenceBy';
 import {
   createFileExcerpt,
+  getClipsEndFrame,
   overwriteClips,
 } from '../../../domain/recorder/clips';
+import {hasClips} from '../../../domain/recorder/project';
 import {runRepairJob} from '../../../services/audio/jobs';
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {noticeShown} from '../../actions';
 import {showFailure} from './actionQueue';
 import {applyClipEdits} from './editThunks';
 import {selectProject} from './selectors';
+import {listTakeFilePaths} from './storage';
 import {projectChanged} from '.';
 
 /**
@@ -68,5 +71,29 @@ export const recoverTakes =
         const message = `An unfinished take is kept, and will be recovered when “${name}” next opens.`;
         dispatch(showFailure(message, error));
       }
+    }
+  };
+
+/** Appends every readable take file to the first track of the open project, which must be new. */
+export const recoverOrphanedTakes =
+  () =>
+  async (dispatch, getState, {audio, files}) => {
+    const getTrack = () => selectProject(getState()).tracks[0];
+    for (const filePath of await listTakeFilePaths(files)) {
+      const header = await audio
+        .inspectFile({filePath: resolveDocumentPath(files, filePath)})
+        .catch(() => null);
+      if (header) {
+        const {id: trackId, clips} = getTrack();
+        const {frameCount, sampleRateHz} = header;
+        const startSample = getClipsEndFrame(clips);
+        dispatch(projectChanged({sampleRate: sampleRateHz}));
+        dispatch(commitTakes([{trackId, filePath, frameCount, startSample}]));
+      }
+    }
+    if (hasClips(getTrack())) {
+      const {name} = selectProject(getState());
+      const message = `Your library was found empty. The takes on this phone were recovered into “${name}”.`;
+      dispatch(noticeShown({kind: 'error', message}));
     }
   };
