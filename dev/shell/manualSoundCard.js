@@ -57,6 +57,7 @@ export const createManualSoundCard = ({
       outputLatencyMs: outputLatencyMs + stream.outputDelayMs,
       dropoutCount: 0,
     }),
+    isOpen: () => stream !== null,
     process,
   };
 };
