@@ -117,3 +117,12 @@ describe('recording is refused with a reason', () => {
     await expectRefusal(app, 'Storage is low');
   });
 });
+
+test('a press that meets a closing stream is refused with its cause', async () => {
+  const {phone, dispatch, getLastMessage} = await launchUnlockedLooper();
+  await phone.shell.stop();
+
+  await dispatch(advanceLane(0));
+
+  expect(getLastMessage()).toContain('The audio device is not available');
+});

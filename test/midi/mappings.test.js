@@ -93,6 +93,25 @@ test('a flood of presses is dropped after a burst', async () => {
   expect(app.getState().live.loadCount).toBeLessThan(100);
 });
 
+test('a flood from a pedal of unknown kind writes its mapping once', async () => {
+  const app = await launchWithMapping('slot:1:bypass', encodeCc([127]));
+  const run = jest.spyOn(app.phone.services.database, 'run');
+  sendBytes(app, encodeCc(Array(500).fill(127)));
+
+  expect(run).toHaveBeenCalledTimes(1);
+});
+
+test('a record pedal does not open a closed microphone from the background', async () => {
+  const app = await launchWithMapping('transport:record', [0xc0, 1]);
+  await app.phone.setForeground(false);
+  await waitUntil(() => !app.getState().audio.route);
+  const setBackgroundMode = jest.spyOn(app.phone.shell, 'setBackgroundMode');
+  sendBytes(app, [0xc0, 1]);
+  await waitUntil(() => app.notices.at(-1).kind === 'error');
+
+  expect(setBackgroundMode).not.toHaveBeenCalled();
+});
+
 test('a pedal does not turn the monitor on through the speaker', async () => {
   const app = await launchWithMapping(
     'monitor',

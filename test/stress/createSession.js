@@ -137,6 +137,12 @@ export const createSession = async () => {
     },
 
     advanceAudio: async frameCount => {
+      // Audio runs faster than real time here, and must not overrun the thread that writes takes.
+      await waitUntil(
+        async () =>
+          (await phone.services.audio.getTransportBacklog())
+            .unwrittenFrameCount < INPUT.length,
+      );
       if (frameCount > 0 && phone.soundCard.isOpen()) {
         const block = INPUT.subarray(0, frameCount);
         phone.soundCard.process([block, block]);

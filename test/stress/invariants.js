@@ -18,7 +18,11 @@ const EXPECTED_ERROR_TEXTS = [
   'could not be saved for offline use',
   'Stop the recording first',
   'Arm a track first',
+  'The track is no longer open',
+  'It has been deleted',
   'Record a take or import a song first',
+  // After a kill between deleting the only project and saving its replacement.
+  'Your library was found empty',
 ];
 
 const ACCESS_SELECTORS_BY_COMMAND = {

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 import {listClipFilePaths} from '../../src/domain/recorder/project';
@@ -50,8 +51,8 @@ const bringToRest = async session => {
   await Promise.all([dispatch(stopTransport()), dispatch(stopLooper())]);
   await advanceUntil(state => selectBackgroundMode(state) === 'none');
   await advanceUntil(selectHasInput);
+  await advanceUntil(state => isEmpty(state.recorder.jobs));
 
-  expect(session.getState().recorder.jobs).toEqual({});
   expect([...session.uncommittedTakePaths]).toEqual([]);
   expectNoErrors(session);
 };

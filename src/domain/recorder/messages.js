@@ -31,6 +31,8 @@ const ERROR_CAUSES = {
   streamUnavailable: 'The audio device is not available.',
   transportBusy: 'Stop the recording first.',
   noArmedTrack: 'Arm a track first.',
+  trackMissing: 'The track is no longer open.',
+  projectMissing: 'It has been deleted.',
   projectEmpty: 'Record a take or import a song first.',
   diskFull: 'Storage is full. Free up some space and try again.',
   nothingToExport: 'Every track is empty or muted.',

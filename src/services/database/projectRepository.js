@@ -11,6 +11,7 @@ import {
   projectSchema,
   trackSchema,
 } from '../../domain/recorder/schemas';
+import {createCodedError} from '../../utils/errors';
 
 // A project is its row with `tracks` (each with its `clips`), `pendingTakes` and `backingTrack`.
 
@@ -72,6 +73,12 @@ export const readProject = async (database, projectId) => {
       row => schema.safeParse(mapValues(row, decodeValue)).data ?? [],
     );
     damagedRowCount += rows.length - records[table].length;
+  }
+  if (records.projects.length === 0) {
+    throw createCodedError(
+      'projectMissing',
+      `No project has the ID ${projectId}`,
+    );
   }
   const project = {
     ...records.projects[0],

@@ -244,3 +244,21 @@ test('no project is opened or deleted during a take', async () => {
   expect(app.getLastMessage()).toMatch('Stop the recording first');
   expect(await app.dispatch(listProjects())).toMatchObject([{id: projectId}]);
 });
+
+test('a project that has just been deleted is not opened', async () => {
+  const projectId = app.getProject().id;
+  await app.dispatch(createProject('Second'));
+
+  app.dispatch(deleteProject(projectId));
+  await app.dispatch(openProject(projectId));
+
+  expect(app.getProject().name).toBe('Second');
+  expect(app.getLastMessage()).toMatch('It has been deleted');
+});
+
+test('an edit that waits behind a change of project is refused with its cause', async () => {
+  app.dispatch(createProject('Second'));
+  await app.dispatch(clearTrack(app.getTrack().id));
+
+  expect(app.getLastMessage()).toMatch('The track is no longer open');
+});

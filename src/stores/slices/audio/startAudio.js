@@ -68,7 +68,8 @@ const AUDIO_EVENT_HANDLERS = {
   deviceChanged: handleDeviceChange,
   interruption: handleInterruption,
   inputSilenceChanged: handleInputSilence,
-  monitorMuted: () => muteMonitor('The audio device changed'),
+  // This can arrive before the shell's event that names the cause.
+  monitorMuted: () => muteMonitor('The audio was interrupted'),
   error: ({detail}) =>
     noticeShown({
       kind: 'error',

@@ -1,6 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {createSerialQueue} from '../../../utils/createSerialQueue';
-import {reportFailure} from '../../lifecycle';
+import {showFailure} from '../recorder/actionQueue';
 
 // Keyed by the store's getState.
 const getLooperQueue = weakMapMemoize(createSerialQueue);
@@ -10,8 +10,6 @@ const getLooperQueue = weakMapMemoize(createSerialQueue);
  * a half-started pass. A queued action must not wait for another.
  */
 export const queueLooperAction = action => (dispatch, getState) =>
-  dispatch(
-    reportFailure('The looper could not do that.', () =>
-      getLooperQueue(getState)(() => dispatch(action)),
-    ),
+  getLooperQueue(getState)(() => dispatch(action)).catch(error =>
+    dispatch(showFailure('The looper could not do that.', error)),
   );

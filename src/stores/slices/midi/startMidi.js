@@ -19,6 +19,8 @@ export const startMidi =
     // One parser for each device ID, because running status belongs to a device.
     const getDeviceParser = memoize(createMidiParser);
     const lastValuesByControl = new Map();
+    // A mapping keeps its null pedalKind in the state until the detected kind has been saved.
+    const detectedMappings = new WeakSet();
     let learnSession = null;
 
     const setLearnTarget = targetId => {
@@ -39,7 +41,12 @@ export const startMidi =
       if (isPress(mapping.pedalKind, value, previousValue)) {
         targetDriver.pressSwitch(target);
       }
-      if (mapping.pedalKind === null && previousValue !== undefined) {
+      if (
+        mapping.pedalKind === null &&
+        previousValue !== undefined &&
+        !detectedMappings.has(mapping)
+      ) {
+        detectedMappings.add(mapping);
         dispatch(
           saveMapping({
             ...mapping,

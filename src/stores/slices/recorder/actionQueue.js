@@ -1,8 +1,9 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {describeErrorCause} from '../../../domain/recorder/messages';
 import {createSerialQueue} from '../../../utils/createSerialQueue';
+import {createCodedError} from '../../../utils/errors';
 import {noticeShown} from '../../actions';
-import {selectIsRecording} from './selectors';
+import {selectIsRecording, selectTrack} from './selectors';
 import {saveProject} from './storage';
 
 // One queue for each store, whose getState is the key.
@@ -55,3 +56,15 @@ export const queueIdleAction =
     }
     return dispatch(queueAction(failureMessage, action));
   };
+
+/** As queueIdleAction, for an action on a track that an earlier action may delete or close. */
+export const queueTrackAction = (trackId, failureMessage, action) =>
+  queueIdleAction(failureMessage, (dispatch, getState) => {
+    if (!selectTrack(getState(), trackId)) {
+      throw createCodedError(
+        'trackMissing',
+        `The open project has no track ${trackId}`,
+      );
+    }
+    return dispatch(action);
+  });

@@ -9,7 +9,7 @@ import {
 } from '../../../domain/recorder/clips';
 import {createCodedError} from '../../../utils/errors';
 import {noticeShown} from '../../actions';
-import {queueIdleAction} from './actionQueue';
+import {queueIdleAction, queueTrackAction} from './actionQueue';
 import {resolveClipPaths} from './engineSelectors';
 import {
   selectRedoLabel,
@@ -69,22 +69,27 @@ export const copySelection = selection => (dispatch, getState) => {
 };
 
 export const cutSelection = selection =>
-  queueIdleAction('Nothing was cut.', (dispatch, getState) => {
-    const stateBeforeCut = getState();
-    // A repeated cut removes nothing, and must not replace the paste buffer with silence.
-    if (dispatch(silenceSelection('cut', selection))) {
-      dispatch(fillClipboard(stateBeforeCut, selection));
-    }
-  });
+  queueTrackAction(
+    selection.trackId,
+    'Nothing was cut.',
+    (dispatch, getState) => {
+      const stateBeforeCut = getState();
+      // A repeated cut removes nothing, and must not replace the paste buffer with silence.
+      if (dispatch(silenceSelection('cut', selection))) {
+        dispatch(fillClipboard(stateBeforeCut, selection));
+      }
+    },
+  );
 
 export const deleteSelection = selection =>
-  queueIdleAction(
+  queueTrackAction(
+    selection.trackId,
     'Nothing was deleted.',
     silenceSelection('delete', selection),
   );
 
 export const pasteClipboard = ({trackId, startFrame}) =>
-  queueIdleAction('Nothing was pasted.', (dispatch, getState) => {
+  queueTrackAction(trackId, 'Nothing was pasted.', (dispatch, getState) => {
     const {excerpt, sampleRate} = getState().recorder.clipboard;
     if (sampleRate !== selectSampleRate(getState())) {
       throw createCodedError(
@@ -109,7 +114,7 @@ export const measurePeak =
     });
 
 export const normalizeSelection = ({trackId, region}) =>
-  queueIdleAction('Nothing was normalized.', async dispatch => {
+  queueTrackAction(trackId, 'Nothing was normalized.', async dispatch => {
     const peak = await dispatch(measurePeak({trackId, region}));
     dispatch(
       isSilentPeak(peak)
@@ -124,7 +129,8 @@ export const normalizeSelection = ({trackId, region}) =>
   });
 
 export const clearTrack = trackId =>
-  queueIdleAction(
+  queueTrackAction(
+    trackId,
     'The track was not cleared.',
     applyClipEdit('clear track', trackId, () => []),
   );

@@ -1,11 +1,12 @@
 import isEqual from 'lodash/isEqual';
 import {observeState} from '../../lifecycle';
 import {audioActivityChanged} from '../audio';
+import {selectHasInput} from '../audio/selectors';
 import {selectEngineProject, selectMonitoredTracks} from './engineSelectors';
 import {
   selectActiveLoopRegion,
   selectIsPlaying,
-  selectIsRecording,
+  selectRecording,
 } from './selectors';
 
 const omitMix = ({volume, pan, isMuted, ...source}) => source;
@@ -31,7 +32,9 @@ const sendProject = (audio, project, previous) => {
 };
 
 const selectActivityMode = state => {
-  if (selectIsRecording(state)) {
+  const recording = selectRecording(state);
+  // A start with no input is refused, and must not open the microphone from the background.
+  if (recording && (recording.phase !== 'starting' || selectHasInput(state))) {
     return 'microphone';
   }
   return selectIsPlaying(state) ? 'playback' : 'none';

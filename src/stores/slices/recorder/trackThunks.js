@@ -7,7 +7,7 @@ import {trackSchema} from '../../../domain/recorder/schemas';
 import {noticeShown} from '../../actions';
 import {selectAccess} from '../entitlements';
 import {selectEffectiveLiveChain} from '../live/selectors';
-import {queueIdleAction} from './actionQueue';
+import {queueIdleAction, queueTrackAction} from './actionQueue';
 import {
   selectArmableChannelCount,
   selectArmedInputs,
@@ -58,33 +58,44 @@ export const deleteTrack = trackId =>
   queueIdleAction('The track was not deleted.', trackRemoved(trackId));
 
 export const toggleArm = trackId =>
-  queueIdleAction('The armed tracks did not change.', (dispatch, getState) => {
-    const channelCount = selectArmableChannelCount(getState());
-    const previousIds = selectArmedInputs(getState()).map(
-      input => input.trackId,
-    );
-    const armedIds = toggleArmedTrackId(previousIds, {trackId, channelCount});
-    dispatch(tracksArmed(armedIds));
-    if (armedIds.length === previousIds.length) {
-      const {name} = selectTrack(getState(), previousIds.at(-1));
-      const message = `“${name}” is no longer armed: this input records ${formatCount(channelCount, 'track')} at a time.`;
-      dispatch(noticeShown({kind: 'info', message}));
-    }
-  });
+  queueTrackAction(
+    trackId,
+    'The armed tracks did not change.',
+    (dispatch, getState) => {
+      const channelCount = selectArmableChannelCount(getState());
+      const previousIds = selectArmedInputs(getState()).map(
+        input => input.trackId,
+      );
+      const armedIds = toggleArmedTrackId(previousIds, {trackId, channelCount});
+      dispatch(tracksArmed(armedIds));
+      if (armedIds.length === previousIds.length) {
+        const {name} = selectTrack(getState(), previousIds.at(-1));
+        const message = `“${name}” is no longer armed: this input records ${formatCount(channelCount, 'track')} at a time.`;
+        dispatch(noticeShown({kind: 'info', message}));
+      }
+    },
+  );
 
 /** An armed track that had the channel moves to a free one. */
 export const setInputChannel = ({trackId, channelIndex}) =>
-  queueIdleAction('The input was not changed.', (dispatch, getState) => {
-    const previousInput = selectArmedInputs(getState()).find(
-      input => input.channelIndex === channelIndex,
-    );
-    if (previousInput) {
-      dispatch(
-        trackChanged({trackId: previousInput.trackId, inputChannelIndex: null}),
+  queueTrackAction(
+    trackId,
+    'The input was not changed.',
+    (dispatch, getState) => {
+      const previousInput = selectArmedInputs(getState()).find(
+        input => input.channelIndex === channelIndex,
       );
-    }
-    dispatch(trackChanged({trackId, inputChannelIndex: channelIndex}));
-  });
+      if (previousInput) {
+        dispatch(
+          trackChanged({
+            trackId: previousInput.trackId,
+            inputChannelIndex: null,
+          }),
+        );
+      }
+      dispatch(trackChanged({trackId, inputChannelIndex: channelIndex}));
+    },
+  );
 
 /** Replaces a track's chain with Live's as it sounds. An empty track then follows Live again. */
 export const copyLiveChain = trackId => (dispatch, getState) => {
