@@ -55,6 +55,17 @@ test('the Recorder unlock gives eight lanes and no more', async () => {
   expect(countLanes()).toBe(8);
 });
 
+test('during a take, Live says that the track’s effects are heard', async () => {
+  await openRecorder();
+  await pressControl('Record');
+
+  await pressControl('Live', 'tab');
+
+  expect(
+    await screen.findByText(/monitor plays your track’s own effects/),
+  ).toBeOnTheScreen();
+});
+
 test('the Studio Editor needs its own unlock', async () => {
   await openRecorder({ownedProductIds: [PRODUCT_IDS.recorder]});
 

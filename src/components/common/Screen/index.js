@@ -61,6 +61,7 @@ const Screen = ({
         </MaxFontScaleContext>
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.scrollContent]}>
             {children}
