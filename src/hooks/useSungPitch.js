@@ -1,6 +1,6 @@
-import {useState} from 'react';
 import {describePitch} from '../domain/music';
 import useAudioEvent from './useAudioEvent';
+import useInputReading from './useInputReading';
 
 // About 0.3 s of level events, so that a consonant does not blank the note.
 const HOLD_EVENT_COUNT = 9;
@@ -16,7 +16,7 @@ const updateReading = ({pitch, holdCount}, pitchHz) => {
 
 /** Returns describePitch of the note being sung, or null. For leaf components only. */
 const useSungPitch = () => {
-  const [reading, setReading] = useState(SILENT_READING);
+  const [reading, setReading] = useInputReading(SILENT_READING);
   useAudioEvent('level', ({pitchHz}) =>
     setReading(previous => updateReading(previous, pitchHz)),
   );

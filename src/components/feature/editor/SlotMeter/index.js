@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import {
   convertValueToPosition,
@@ -6,13 +5,14 @@ import {
   snapToStep,
 } from '../../../../domain/parameters';
 import useAudioEvent from '../../../../hooks/useAudioEvent';
+import useInputReading from '../../../../hooks/useInputReading';
 import {Row, SegmentMeter, Text} from '../../../common';
 import {createRangeProps} from '../../../common/core/accessibility';
 import styles from './style';
 
 /** Shows one `field` of a slot's meter. `definition` is as in domain/parameters. */
 const SlotMeter = ({meterIndex, field, definition}) => {
-  const [value, setValue] = useState(definition.min);
+  const [value, setValue] = useInputReading(definition.min);
   useAudioEvent('level', ({slotMeters}) =>
     setValue(snapToStep(definition, slotMeters[meterIndex][field])),
   );

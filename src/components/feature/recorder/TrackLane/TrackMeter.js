@@ -1,10 +1,10 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import {
   convertValueToPosition,
   formatValue,
   snapToStep,
 } from '../../../../domain/parameters';
+import useInputReading from '../../../../hooks/useInputReading';
 import {createRangeProps} from '../../../common/core/accessibility';
 import FillBar from '../FillBar';
 import useArmedLevel from './useArmedLevel';
@@ -14,7 +14,7 @@ const FALL_DB_PER_EVENT = 1;
 const ALERT_DB = -2;
 
 const TrackMeter = ({track}) => {
-  const [levelDb, setLevelDb] = useState(LEVEL.min);
+  const [levelDb, setLevelDb] = useInputReading(LEVEL.min);
   useArmedLevel(track.index, peakDb =>
     setLevelDb(previousDb =>
       snapToStep(LEVEL, Math.max(peakDb, previousDb - FALL_DB_PER_EVENT)),
