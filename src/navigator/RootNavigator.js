@@ -1,6 +1,6 @@
-import {PortalProvider} from '@gorhom/portal';
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import SheetProvider from '../components/common/Sheet/SheetProvider';
 import {ROUTE_NAMES} from '../constants/routeNames';
 import {colors} from '../constants/theme';
 import navigationRef from '../context/navigationRef';
@@ -26,14 +26,14 @@ const RootNavigator = () => (
     ref={navigationRef}
     theme={THEME}
     documentTitle={{enabled: false}}>
-    <PortalProvider>
+    <SheetProvider>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name={ROUTE_NAMES.tabs} component={TabNavigator} />
         {STACK_ROUTES.map(({name, component}) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-    </PortalProvider>
+    </SheetProvider>
   </NavigationContainer>
 );
 

@@ -3,9 +3,11 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
+import {useContext, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../../constants/theme';
+import SheetContext from '../../../context/SheetContext';
 import useAndroidBack from '../../../hooks/useAndroidBack';
 import Text from '../core/Text';
 import IconButton from '../IconButton';
@@ -35,7 +37,12 @@ const Backdrop = props => (
 /** A bottom sheet as tall as its content. `onClose` must set `isOpen` to false. */
 const Sheet = ({isOpen, title, onClose, children}) => {
   const insets = useSafeAreaInsets();
+  const registerOpenSheet = useContext(SheetContext);
   useAndroidBack(isOpen, onClose);
+  useEffect(
+    () => (isOpen ? registerOpenSheet() : undefined),
+    [isOpen, registerOpenSheet],
+  );
   if (!isOpen) {
     return null;
   }
@@ -66,7 +73,7 @@ const Sheet = ({isOpen, title, onClose, children}) => {
                 {paddingBottom: insets.bottom + spacing.lg},
               ]}>
               <Row>
-                <Text variant="heading" role="heading" style={styles.title}>
+                <Text variant="heading" role="heading" style={styles.fill}>
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />

@@ -17,5 +17,5 @@ export default StyleSheet.create({
     backgroundColor: colors.controlBorder,
   },
   content: contentColumn,
-  title: {flex: 1},
+  fill: {flex: 1},
 });
