@@ -1,4 +1,7 @@
+import {ScrollView} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import {StatusView} from '../../components/common';
+import styles from './Failure.style';
 
 const DESCRIPTIONS_BY_CODE = {
   databaseTooNew: {
@@ -22,13 +25,17 @@ const FailureScreen = ({error, resetErrorBoundary}) => {
   const {title, message} =
     DESCRIPTIONS_BY_CODE[error.code] ?? DEFAULT_DESCRIPTION;
   return (
-    <StatusView
-      icon="alert-circle-outline"
-      title={title}
-      message={`${message}\n\n${error.message}`}
-      actionTitle="Try again"
-      onAction={() => resetErrorBoundary()}
-    />
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <StatusView
+          icon="alert-circle-outline"
+          title={title}
+          message={`${message}\n\n${error.message}`}
+          actionTitle="Try again"
+          onAction={() => resetErrorBoundary()}
+        />
+      </ScrollView>
+    </SafeAreaView>
   );
 };
 

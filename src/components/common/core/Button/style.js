@@ -9,7 +9,7 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: sizes.button / 2,
     borderWidth: 1,
     borderColor: colors.controlBorder,

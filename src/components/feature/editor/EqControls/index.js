@@ -1,5 +1,10 @@
 import {useState} from 'react';
-import {Card, ChoiceGroup, ResponseCurve} from '../../../common';
+import {
+  Card,
+  ChoiceGroup,
+  CompactTextArea,
+  ResponseCurve,
+} from '../../../common';
 import ParamKnobs from '../ParamKnobs';
 
 const BAND_OPTIONS = [
@@ -24,13 +29,15 @@ const EqControls = ({slot, onChange}) => {
           height={170}
         />
       </Card>
-      <ChoiceGroup
-        label="Band"
-        options={BAND_OPTIONS}
-        columnCount={5}
-        value={band}
-        onChange={setBand}
-      />
+      <CompactTextArea>
+        <ChoiceGroup
+          label="Band"
+          options={BAND_OPTIONS}
+          columnCount={5}
+          value={band}
+          onChange={setBand}
+        />
+      </CompactTextArea>
       <ParamKnobs slot={slot} band={band} onChange={onChange} />
     </>
   );

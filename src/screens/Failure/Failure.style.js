@@ -1,0 +1,6 @@
+import {StyleSheet} from 'react-native';
+
+export default StyleSheet.create({
+  screen: {flex: 1},
+  content: {flexGrow: 1},
+});
