@@ -1,5 +1,5 @@
 import {getEffect} from './effects';
-import {formatKey} from './music';
+import {CHROMATIC_SCALE_INDEX, formatKey} from './music';
 import {formatCount, formatValue} from './parameters';
 
 const countActiveBands = params =>
@@ -12,7 +12,9 @@ const SUMMARIZERS = {
   pitchFix: (params, formatParam) => [formatKey(params), formatParam('speed')],
   choir: (params, formatParam) => [
     formatCount(params.voices, 'voice'),
-    params.scale ? formatKey(params) : formatParam('mix'),
+    params.scale === CHROMATIC_SCALE_INDEX
+      ? formatParam('mix')
+      : formatKey(params),
   ],
   morph: (params, formatParam) => [`Formant ${formatParam('formant')}`],
   deEsser: (params, formatParam) => ['frequency', 'reduction'].map(formatParam),

@@ -9,9 +9,12 @@ import {MAX_TRACK_COUNT} from './project';
 
 export const MAX_VOLUME = 1.5;
 
+// The core rejects a whole project for one value beyond this.
+const MAX_FRAME = 2 ** 40;
+
 const idSchema = z.string();
 const pathSchema = z.string().min(1);
-const frameSchema = z.int().min(0);
+const frameSchema = z.int().min(0).max(MAX_FRAME);
 const flagSchema = z.coerce.boolean().catch(false);
 export const volumeSchema = z.number().min(0).max(MAX_VOLUME).catch(1);
 
@@ -60,15 +63,15 @@ export const clipSchema = z.object({
   trackId: idSchema,
   filePath: pathSchema,
   startSample: frameSchema,
-  lengthSamples: z.int().min(1),
+  lengthSamples: frameSchema.min(1),
   offsetSamples: frameSchema,
   gain: z.number().min(0).catch(1),
   fades: z
     .array(
       z.object({
         direction: z.enum(['in', 'out']),
-        offsetSamples: z.int(),
-        lengthSamples: z.int().min(1),
+        offsetSamples: z.int().min(-MAX_FRAME).max(MAX_FRAME),
+        lengthSamples: frameSchema.min(1),
       }),
     )
     .catch([]),

@@ -137,15 +137,20 @@ describe('a project with two takes', () => {
     expect(selectMissingFilePaths(app.getState())).toEqual([clips[0].filePath]);
   });
 
-  test('opens without a damaged clip row, and keeps its file', async () => {
-    await runSql("UPDATE clips SET lengthSamples = 'x' WHERE startSample = 0");
+  test.each(["'x'", 2 ** 41])(
+    'opens without a clip row of length %s, and keeps its file',
+    async sqlValue => {
+      await runSql(
+        `UPDATE clips SET lengthSamples = ${sqlValue} WHERE startSample = 0`,
+      );
 
-    await killAndRelaunch();
+      await killAndRelaunch();
 
-    expect(app.getTrack().clips).toEqual([clips[1]]);
-    expect(app.getLastMessage()).toMatch('1 damaged clip');
-    expect(app.listFileNames()).toHaveLength(2);
-  });
+      expect(app.getTrack().clips).toEqual([clips[1]]);
+      expect(app.getLastMessage()).toMatch('1 damaged clip');
+      expect(app.listFileNames()).toHaveLength(2);
+    },
+  );
 
   test('keeps the takes of a track whose chain is damaged', async () => {
     await runSql("UPDATE tracks SET chain = '{', volume = 99");
