@@ -87,6 +87,15 @@ test('the tuner shows the sung note and its cents', async () => {
   expect(screen.getByLabelText('Sung note: A3, −20 cents')).toBeOnTheScreen();
 });
 
+test('a phone call clears the tuner', async () => {
+  const phone = await renderApp();
+  await singNote(phone);
+
+  await act(() => phone.hardware.setCallActive(true));
+
+  expect(await screen.findByLabelText('Sung note: none')).toBeOnTheScreen();
+});
+
 test('level events do not re-render the screen', async () => {
   const phone = await renderApp();
   await screen.findByLabelText(/^Round-trip delay/);
