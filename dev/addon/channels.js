@@ -16,3 +16,7 @@ export const deinterleaveChannels = (samples, channelCount) =>
     }
     return channel;
   });
+
+/** Copies `bytes`, because a Buffer's offset need not be aligned for floats. */
+export const convertBytesToSamples = bytes =>
+  new Float32Array(new Uint8Array(bytes).buffer);

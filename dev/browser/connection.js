@@ -1,4 +1,4 @@
-import mitt from 'mitt';
+import {createModuleEmitter} from '../moduleEmitter';
 import {createSocketRpc} from '../rpc';
 import {getShellSocketUrl} from './serverUrl';
 import {createSoundCard} from './soundCard';
@@ -15,7 +15,7 @@ export const connectDesktopShell = async () => {
   });
   await new Promise(resolve => socket.addEventListener('open', resolve));
 
-  const emitter = mitt();
+  const emitter = createModuleEmitter();
   const rpc = createSocketRpc(socket, {
     ...soundCardFunctions,
     emitEvent: emitter.emit,
@@ -30,10 +30,7 @@ export const connectDesktopShell = async () => {
 
   const shell = {
     ...remoteShell,
-    addListener: (name, listener) => {
-      emitter.on(name, listener);
-      return {remove: () => emitter.off(name, listener)};
-    },
+    addListener: emitter.addListener,
     probeFile: async uri => remoteShell.probeFile(await getServerUri(uri)),
     decodeFile: async (jobId, uri) =>
       remoteShell.decodeFile(jobId, await getServerUri(uri)),

@@ -1,6 +1,5 @@
 import {useSyncExternalStore} from 'react';
-
-const SETTINGS_KEY = 'devPanel';
+import {createObservableState} from '../observableState';
 
 const DEFAULT_SETTINGS = {
   inputSource: 'microphone',
@@ -25,45 +24,14 @@ const DEFAULT_SETTINGS = {
   expressionValue: 0,
 };
 
-const createState = initialValues => {
-  const listeners = new Set();
-  let values = initialValues;
-
-  const subscribe = listener => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
-
-  return {
-    subscribe,
-    getValues: () => values,
-    setValues: changes => {
-      const previousValues = values;
-      const nextValues = {...values, ...changes};
-      values = nextValues;
-      listeners.forEach(listener => listener(nextValues, previousValues));
-    },
-    /** Calls `listener(value, previousValue)` whenever the value of `key` changes. */
-    watchValue: (key, listener) =>
-      subscribe(
-        (next, previous) =>
-          next[key] !== previous[key] && listener(next[key], previous[key]),
-      ),
-  };
-};
-
 /** What the dev panel sets. It survives a reload. */
-export const panelSettings = createState({
-  ...DEFAULT_SETTINGS,
-  ...JSON.parse(localStorage.getItem(SETTINGS_KEY)),
+export const panelSettings = createObservableState(DEFAULT_SETTINGS, {
+  storage: localStorage,
+  storageKey: 'devPanel',
 });
 
-panelSettings.subscribe(() =>
-  localStorage.setItem(SETTINGS_KEY, JSON.stringify(panelSettings.getValues())),
-);
-
 /** What lasts only as long as the page. */
-export const pageStatus = createState({
+export const pageStatus = createObservableState({
   isPanelOpen: false,
   isInBackground: false,
   isPermissionHelpShown: false,

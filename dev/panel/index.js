@@ -1,11 +1,11 @@
 import {ScrollView, View} from 'react-native';
 import {IconButton, InlineNotice, Row, Text} from '../../src/components/common';
 import {pageStatus, useValues} from '../browser/state';
-import StorePanel from '../store/StorePanel';
 import DevicesSection from './sections/DevicesSection';
 import InputSection from './sections/InputSection';
 import MidiSection from './sections/MidiSection';
 import PhoneSection from './sections/PhoneSection';
+import StoreSection from './sections/StoreSection';
 import styles from './style';
 
 /** The class names belong to dev/public/page.css, which folds the panel away on a narrow window. */
@@ -51,7 +51,7 @@ const DevPanel = ({sendPedalBytes, storeControls}) => {
             <InputSection />
             <DevicesSection />
             <PhoneSection />
-            <StorePanel controls={storeControls} />
+            <StoreSection controls={storeControls} />
             <MidiSection sendPedalBytes={sendPedalBytes} />
           </div>
         </ScrollView>

@@ -1,4 +1,5 @@
 import {MAX_BLOCK_FRAMES} from '../addon';
+import {convertBytesToSamples} from '../addon/channels';
 
 /**
  * The shell's sound card, played by the browser behind `rpc`. Each stream has its own WebSocket, on
@@ -22,8 +23,7 @@ export const createRemoteSoundCard = (rpc, sampleRateHz) => {
         socket.close();
         return;
       }
-      // The copy aligns the samples.
-      const input = new Float32Array(new Uint8Array(bytes).buffer);
+      const input = convertBytesToSamples(bytes);
       socket.send(stream.processBlock(input, frameCount));
     });
   };

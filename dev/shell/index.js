@@ -1,6 +1,6 @@
 import path from 'node:path';
-import mitt from 'mitt';
 import {loadAddon} from '../addon';
+import {createModuleEmitter} from '../moduleEmitter';
 import {createCodecs} from './codecs';
 import {createFiles} from './files';
 import {createRouting} from './routing';
@@ -19,7 +19,7 @@ const CAPABILITIES = {
  */
 export const createDesktopShell = ({directory, soundCard}) => {
   const engine = new (loadAddon().Engine)();
-  const emitter = mitt();
+  const emitter = createModuleEmitter();
   const routing = createRouting({engine, soundCard, emit: emitter.emit});
   const codecs = createCodecs(engine, path.join(directory, 'music'));
   const {files, setFreeBytes} = createFiles(directory);
@@ -36,10 +36,7 @@ export const createDesktopShell = ({directory, soundCard}) => {
   const shell = {
     ...routing.functions,
     ...codecs.functions,
-    addListener: (name, listener) => {
-      emitter.on(name, listener);
-      return {remove: () => emitter.off(name, listener)};
-    },
+    addListener: emitter.addListener,
     sendCommand: async (name, numbers, strings) =>
       engine.sendCommand(name, numbers, strings),
     getCapabilities: async () => CAPABILITIES,
@@ -61,7 +58,7 @@ export const createDesktopShell = ({directory, soundCard}) => {
 
   const close = async () => {
     clearInterval(pollTimer);
-    emitter.all.clear();
+    emitter.removeAllListeners();
     await Promise.all([shell.stop(), codecs.close()]);
     engine.dispose();
   };

@@ -1,8 +1,8 @@
 import {ALL_PRODUCT_IDS} from '../../src/domain/products';
 import {createPurchasesService} from '../../src/services/purchases';
 import {createMicApp, INITIAL_MIC_APP_STATE} from '../../test/standIns/micApp';
+import {createObservableState} from '../observableState';
 import {createNativeStore} from './nativeStore';
-import {createPersistentState} from './persistentState';
 import {createStoreAccount} from './storeAccount';
 
 const INITIAL_STATE = {
@@ -26,10 +26,9 @@ export const createDevPurchases = ({
   network,
   ownedProductIds = [],
 }) => {
-  const state = createPersistentState({
+  const state = createObservableState(INITIAL_STATE, {
     storage,
-    key: 'emberlark.dev.store',
-    initialState: INITIAL_STATE,
+    storageKey: 'emberlark.dev.store',
   });
   const account = createStoreAccount(state);
   const micApp = createMicApp(state);
@@ -47,12 +46,14 @@ export const createDevPurchases = ({
   };
 
   const controls = {
-    getState: state.get,
+    getState: state.getValues,
     subscribe: state.subscribe,
-    setStoreMode: storeMode => state.update({storeMode}),
-    setPaymentOutcome: paymentOutcome => state.update({paymentOutcome}),
+    setStoreMode: storeMode => state.setValues({storeMode}),
+    setPaymentOutcome: paymentOutcome => state.setValues({paymentOutcome}),
     advanceClock: durationMs =>
-      state.update({clockOffsetMs: state.get().clockOffsetMs + durationMs}),
+      state.setValues({
+        clockOffsetMs: state.getValues().clockOffsetMs + durationMs,
+      }),
     sendChangeEvent,
     grant: withChangeEvent(account.grant),
     refund: withChangeEvent(account.refund),
@@ -68,7 +69,7 @@ export const createDevPurchases = ({
 
   const purchases = createPurchasesService(nativeModule, {
     network,
-    getTimeMs: () => Date.now() + state.get().clockOffsetMs,
+    getTimeMs: () => Date.now() + state.getValues().clockOffsetMs,
   });
 
   return {purchases, controls, nativeModule};

@@ -1,7 +1,7 @@
-import mitt from 'mitt';
 import {getEffectProductId, PRODUCT_IDS} from '../../src/domain/products';
 import {STORE_TIMEOUT_MS} from '../../src/services/purchases';
 import {createCodedError} from '../../src/utils/errors';
+import {createModuleEmitter} from '../moduleEmitter';
 
 export const SLOW_RESPONSE_MS = STORE_TIMEOUT_MS + 5000;
 
@@ -24,11 +24,11 @@ const rejectWith = code =>
 
 /** Implements the EmberlarkPurchases interface (docs/unlocks.md) in JavaScript. */
 export const createNativeStore = ({state, account, micApp, network}) => {
-  const emitter = mitt();
+  const emitter = createModuleEmitter();
   const sendChangeEvent = () => emitter.emit('purchasesChanged');
 
   const connect = async () => {
-    const {storeMode} = state.get();
+    const {storeMode} = state.getValues();
     if (storeMode === 'slow') {
       await delayResponse();
     }
@@ -68,7 +68,7 @@ export const createNativeStore = ({state, account, micApp, network}) => {
     purchase: async productId =>
       account.findActivePurchase(productId)
         ? rejectWith('alreadyOwned')
-        : paymentHandlers[state.get().paymentOutcome](productId),
+        : paymentHandlers[state.getValues().paymentOutcome](productId),
 
     queryPurchases: async () => {
       const purchases = [
@@ -77,7 +77,7 @@ export const createNativeStore = ({state, account, micApp, network}) => {
       ];
       // Offline, a real store answers from its cache. An empty one is the hardest case.
       if (
-        state.get().storeMode === 'emptyCache' ||
+        state.getValues().storeMode === 'emptyCache' ||
         !(await network.isOnline())
       ) {
         return [];
@@ -88,8 +88,8 @@ export const createNativeStore = ({state, account, micApp, network}) => {
 
     syncPurchases: async () => {
       await connect();
-      if (state.get().storeMode === 'emptyCache') {
-        state.update({storeMode: 'normal'});
+      if (state.getValues().storeMode === 'emptyCache') {
+        state.setValues({storeMode: 'normal'});
       }
     },
 
@@ -100,12 +100,9 @@ export const createNativeStore = ({state, account, micApp, network}) => {
 
     readSiblingRecord: micApp.readRecord,
 
-    publishRecord: async publishedRecord => state.update({publishedRecord}),
+    publishRecord: async publishedRecord => state.setValues({publishedRecord}),
 
-    addListener: (name, listener) => {
-      emitter.on(name, listener);
-      return {remove: () => emitter.off(name, listener)};
-    },
+    addListener: emitter.addListener,
   };
 
   return {nativeModule, sendChangeEvent};

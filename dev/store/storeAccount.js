@@ -1,6 +1,6 @@
-/** The purchases of one store account, kept in `state.get().purchases`. */
+/** The purchases of one store account, kept in `state.getValues().purchases`. */
 export const createStoreAccount = state => {
-  const listPurchases = () => state.get().purchases;
+  const listPurchases = () => state.getValues().purchases;
 
   const findActivePurchase = productId =>
     listPurchases().find(
@@ -9,21 +9,21 @@ export const createStoreAccount = state => {
     );
 
   const updatePurchase = (token, changes) =>
-    state.update({
+    state.setValues({
       purchases: listPurchases().map(purchase =>
         purchase.token === token ? {...purchase, ...changes} : purchase,
       ),
     });
 
   const addPurchase = (productId, purchaseState) => {
-    const purchaseCount = state.get().purchaseCount + 1;
+    const purchaseCount = state.getValues().purchaseCount + 1;
     const purchase = {
       productId,
       state: purchaseState,
       token: `token-${purchaseCount}`,
       isAcknowledged: false,
     };
-    state.update({purchaseCount, purchases: [...listPurchases(), purchase]});
+    state.setValues({purchaseCount, purchases: [...listPurchases(), purchase]});
     return purchase;
   };
 
@@ -44,7 +44,7 @@ export const createStoreAccount = state => {
 
     /** Drops the product without a trace, as Play does after a refund or a declined payment. */
     remove: productId =>
-      state.update({
+      state.setValues({
         purchases: listPurchases().filter(
           purchase => purchase.productId !== productId,
         ),

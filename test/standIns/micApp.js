@@ -25,19 +25,19 @@ const RECORD_SERIALIZERS = {
     }),
 };
 
-/** Stands in for Emberlark Mics on the same phone. `state` has get() and update(changes). */
+/** Stands in for Emberlark Mics on the same phone. `state` has getValues() and setValues(changes). */
 export const createMicApp = state => {
   const setPurchaseState = micAppPurchaseState =>
-    state.update({micAppPurchaseState});
+    state.setValues({micAppPurchaseState});
 
-  const setRecordMode = micAppRecordMode => state.update({micAppRecordMode});
+  const setRecordMode = micAppRecordMode => state.setValues({micAppRecordMode});
 
   const createRecord = () => ({
     version: 1,
     appId: MIC_APP_ID,
     updatedAt: new Date().toISOString(),
     productIds:
-      state.get().micAppPurchaseState === 'purchased'
+      state.getValues().micAppPurchaseState === 'purchased'
         ? [MIC_APP_PRODUCT_ID]
         : [],
   });
@@ -53,10 +53,10 @@ export const createMicApp = state => {
     removePurchase: () => setPurchaseState('none'),
     setRecordMode,
     setReportedByStore: isMicAppReportedByStore =>
-      state.update({isMicAppReportedByStore}),
+      state.setValues({isMicAppReportedByStore}),
 
     listStorePurchases: () => {
-      const {isMicAppReportedByStore, micAppPurchaseState} = state.get();
+      const {isMicAppReportedByStore, micAppPurchaseState} = state.getValues();
       const purchase = {
         productId: MIC_APP_PRODUCT_ID,
         state: micAppPurchaseState,
@@ -70,7 +70,9 @@ export const createMicApp = state => {
 
     readRecord: async (appId, maxBytes) => {
       const mode =
-        appId === MIC_APP_ID ? state.get().micAppRecordMode : 'appMissing';
+        appId === MIC_APP_ID
+          ? state.getValues().micAppRecordMode
+          : 'appMissing';
       if (mode === 'unreadable') {
         throw new Error('Mic app stand-in: the provider crashed');
       }

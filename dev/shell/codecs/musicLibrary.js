@@ -2,8 +2,7 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {Note} from 'tonal';
-import {WaveFile} from 'wavefile';
-import {interleaveChannels} from '../../addon/channels';
+import {writeWavFile} from '../../render/wavFile';
 import {synthesizeSinger} from '../../singer';
 
 const SAMPLE_RATE_HZ = 44100;
@@ -28,17 +27,15 @@ const synthesizeArpeggio = (noteNames, frameCount) => {
   });
 };
 
-const createSongFile = phraseChannels => {
-  const wav = new WaveFile();
-  wav.fromScratch(phraseChannels.length, SAMPLE_RATE_HZ, '32f', []);
-  // wavefile takes seconds to pack a song, so it writes only the header.
-  const header = wav.toBuffer();
-  const phrase = Buffer.from(interleaveChannels(phraseChannels).buffer);
-  const file = Buffer.concat([header, ...Array(PHRASE_COUNT).fill(phrase)]);
-  file.writeUInt32LE(file.length - 8, 4);
-  file.writeUInt32LE(file.length - header.length, header.length - 4);
-  return file;
-};
+const writeSong = (filePath, phraseChannels) =>
+  writeWavFile(filePath, {
+    channels: phraseChannels.map(phrase =>
+      new Float32Array(PHRASE_COUNT * phrase.length).map(
+        (_, frame) => phrase[frame % phrase.length],
+      ),
+    ),
+    sampleRateHz: SAMPLE_RATE_HZ,
+  });
 
 const createMp4Box = (type, ...contents) => {
   const box = Buffer.concat([
@@ -69,8 +66,8 @@ export const writeMusicLibrary = async ({directory}) => {
 
   const getPath = fileName => path.join(directory, fileName);
   await mkdir(directory, {recursive: true});
-  await writeFile(getPath('stereo.wav'), createSongFile(channels));
-  await writeFile(getPath('mono.wav'), createSongFile([channels[0]]));
+  writeSong(getPath('stereo.wav'), channels);
+  writeSong(getPath('mono.wav'), [channels[0]]);
   await writeFile(getPath('protected.m4p'), PROTECTED_FILE);
 
   const createSong = (fileName, title, artist, flags) => ({

@@ -1,4 +1,5 @@
-import {convertBytesToSamples, runProgram} from '../support/programs';
+import {convertBytesToSamples} from '../../../dev/addon/channels';
+import {runProgram} from '../support/programs';
 
 /** Returns the left channel of `input` through a build of ChainHost.cpp. */
 export const runChainHost = (hostPath, input, engineSlots) => {

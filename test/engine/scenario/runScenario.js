@@ -2,9 +2,12 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import once from 'lodash/once';
-import {interleaveChannels} from '../../../dev/addon/channels';
+import {
+  convertBytesToSamples,
+  interleaveChannels,
+} from '../../../dev/addon/channels';
 import {synthesizeSinger} from '../../../dev/singer';
-import {convertBytesToSamples, runProgram} from '../support/programs';
+import {runProgram} from '../support/programs';
 
 const createInput = once(() =>
   interleaveChannels(

@@ -42,6 +42,3 @@ export const compileProgram = (name, sourcePaths, includeDirectory) => {
   );
   return programPath;
 };
-
-export const convertBytesToSamples = bytes =>
-  new Float32Array(new Uint8Array(bytes).buffer);

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import mitt from 'mitt';
+import {createModuleEmitter} from '../../../dev/moduleEmitter';
 import {createRouting} from '../../../dev/shell/routing';
 import {createCodedError} from '../../../src/utils/errors';
 import {createStandInEngine} from './engine';
@@ -16,7 +16,7 @@ const probeFile = async uri => {
 /** Creates a shell (docs/audio-interface.md) in plain JavaScript, with no addon and no codecs. */
 export const createAudioStandIn = ({soundCard}) => {
   const engine = createStandInEngine();
-  const {emit, on, off} = mitt();
+  const {emit, addListener} = createModuleEmitter();
   const {functions, controls} = createRouting({engine, soundCard, emit});
   const pollTimer = setInterval(
     () => emit('coreEvents', {events: engine.pollEvents()}),
@@ -26,10 +26,7 @@ export const createAudioStandIn = ({soundCard}) => {
   const shell = {
     ...functions,
     probeFile,
-    addListener: (name, listener) => {
-      on(name, listener);
-      return {remove: () => off(name, listener)};
-    },
+    addListener,
     sendCommand: async (...message) => engine.sendCommand(...message),
     getCapabilities: async () => ({
       canSelectOutput: true,

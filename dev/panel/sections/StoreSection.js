@@ -1,8 +1,8 @@
 import {useState, useSyncExternalStore} from 'react';
-import {Chip, ChoiceGroup, Row, Text} from '../../src/components/common';
-import {MISSING_GRACE_MS} from '../../src/domain/entitlements/ledger';
-import {getProduct} from '../../src/domain/products';
-import {PanelRow, PanelSection, PanelSwitch} from '../panel/parts';
+import {Chip, ChoiceGroup, Row, Text} from '../../../src/components/common';
+import {MISSING_GRACE_MS} from '../../../src/domain/entitlements/ledger';
+import {getProduct} from '../../../src/domain/products';
+import {PanelRow, PanelSection, PanelSwitch} from '../parts';
 
 const STORE_MODE_TITLES = {
   normal: 'Normal',
@@ -115,7 +115,7 @@ const StoreScenarios = ({state, controls}) => (
   </>
 );
 
-const StorePanel = ({controls}) => {
+const StoreSection = ({controls}) => {
   const state = useSyncExternalStore(controls.subscribe, controls.getState);
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -151,4 +151,4 @@ const StorePanel = ({controls}) => {
   );
 };
 
-export default StorePanel;
+export default StoreSection;
