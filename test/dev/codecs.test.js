@@ -9,7 +9,7 @@ import {writeWavFile} from '../../dev/render/wavFile';
 import {createCodecs} from '../../dev/shell/codecs';
 import {measureRmsDb, measureToneDb} from '../support/measurements';
 import {concatSignals, createSilence, createSine} from '../support/signals';
-import {createTemporaryDirectory} from './support/temporaryDirectory';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 
 const SAMPLE_RATE_HZ = 48000;
 const TONES_HZ = [440, 660];
@@ -20,7 +20,7 @@ const CHANNELS = TONES_HZ.map(frequencyHz =>
   concatSignals(createSilence(), createSine({frequencyHz})),
 );
 
-const directory = createTemporaryDirectory();
+const directory = createSuiteDirectory();
 const wavPath = path.join(directory, 'tones.wav');
 const m4aPath = path.join(directory, 'tones.m4a');
 

@@ -15,7 +15,7 @@ const createLink = () => {
   const inFlight = [];
   const played = [];
 
-  const advance = (durationSec, {isStalled = false} = {}) => {
+  const advanceTime = (durationSec, {isStalled = false} = {}) => {
     for (
       let frame = 0;
       frame < durationSec * SAMPLE_RATE_HZ;
@@ -32,19 +32,19 @@ const createLink = () => {
   const measureDelayFrames = () =>
     (played.length - 1 - played.at(-1)[0]) * QUANTUM_FRAMES;
 
-  return {buffer, played, advance, measureDelayFrames};
+  return {buffer, played, advanceTime, measureDelayFrames};
 };
 
 const createStalledLink = stallSec => {
   const link = createLink();
-  link.advance(1);
-  link.advance(stallSec, {isStalled: true});
+  link.advanceTime(1);
+  link.advanceTime(stallSec, {isStalled: true});
   return link;
 };
 
 test('a steady link plays at the minimum delay with no dropout', () => {
   const link = createLink();
-  link.advance(10);
+  link.advanceTime(10);
   expect(link.measureDelayFrames()).toBe(MIN_DELAY_FRAMES);
   expect(link.buffer.dropoutCount).toBe(0);
 });
@@ -53,7 +53,7 @@ test.each([0.02, 0.5, 5])(
   'the delay returns to its first value after a stall of %d s',
   stallSec => {
     const link = createStalledLink(stallSec);
-    link.advance(2.1);
+    link.advanceTime(2.1);
     expect(link.measureDelayFrames()).toBe(MIN_DELAY_FRAMES);
     expect(link.buffer.dropoutCount).toBe(1);
   },
@@ -61,29 +61,29 @@ test.each([0.02, 0.5, 5])(
 
 test('the reported delay is the measured delay while the buffer has grown', () => {
   const link = createStalledLink(0.03);
-  link.advance(0.5);
+  link.advanceTime(0.5);
   expect(link.buffer.delayFrames).toBeGreaterThan(MIN_DELAY_FRAMES);
   expect(link.buffer.delayFrames).toBe(link.measureDelayFrames());
 });
 
 test('the backlog of a long stall is dropped at once', () => {
   const link = createStalledLink(5);
-  link.advance(0.01);
+  link.advanceTime(0.01);
   expect(link.measureDelayFrames()).toBeLessThan(0.07 * SAMPLE_RATE_HZ);
 });
 
 test('recurring jitter stops causing dropouts', () => {
   const link = createLink();
   for (let stallIndex = 0; stallIndex < 20; stallIndex++) {
-    link.advance(5);
-    link.advance(0.01, {isStalled: true});
+    link.advanceTime(5);
+    link.advanceTime(0.01, {isStalled: true});
   }
   expect(link.buffer.dropoutCount).toBeLessThanOrEqual(3);
 });
 
 test('shrinking crossfades over the skipped audio', () => {
   const link = createStalledLink(0.03);
-  link.advance(2.1);
+  link.advanceTime(2.1);
   const samples = link.played.filter(Boolean).flatMap(quantum => [...quantum]);
   expect(
     samples.slice(1).every((sample, index) => sample - samples[index] < 1.5),

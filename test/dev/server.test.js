@@ -9,9 +9,9 @@ import noop from 'lodash/noop';
 import {WebSocket} from 'ws';
 import {createSocketRpc} from '../../dev/rpc';
 import {startFrontServer} from '../../dev/server/frontServer';
-import {createTemporaryDirectory} from './support/temporaryDirectory';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 
-const directory = createTemporaryDirectory();
+const directory = createSuiteDirectory();
 const dataDirectory = path.join(directory, 'data');
 const outsidePath = path.join(directory, 'outside.wav');
 let server;

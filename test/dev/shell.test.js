@@ -3,7 +3,7 @@ import {createManualSoundCard} from '../../dev/shell/manualSoundCard';
 import {createAudioService} from '../../src/services/audio';
 import {measurePeak} from '../support/measurements';
 import {createSilence, createSine} from '../support/signals';
-import {createTemporaryDirectory} from './support/temporaryDirectory';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 
 const STREAM_OPTIONS = {
   inputDeviceId: null,
@@ -12,7 +12,7 @@ const STREAM_OPTIONS = {
   isInputEnabled: true,
 };
 
-const directory = createTemporaryDirectory();
+const directory = createSuiteDirectory();
 const soundCard = createManualSoundCard();
 let desktop;
 let audio;

@@ -6,13 +6,13 @@ import {
 } from '../../dev/addon/offlineCore';
 import {synthesizeSinger} from '../../dev/singer';
 import {EFFECTS} from '../../src/domain/effects';
-import {renderAcrossChange} from '../engine/support/renderAcrossChange';
 import {
   measureMaxDifference,
   measureMaxSecondDifference,
   measurePeak,
   measureRmsDb,
 } from '../support/measurements';
+import {renderAcrossChange} from '../support/renderAcrossChange';
 import {renderChain} from '../support/renderChain';
 import {
   SAMPLE_RATES_HZ,

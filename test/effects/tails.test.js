@@ -2,12 +2,12 @@ import {
   createEngineChain,
   createMonitoringCore,
 } from '../../dev/addon/offlineCore';
-import {renderAcrossChange} from '../engine/support/renderAcrossChange';
 import {
   convertGainToDb,
   measureMaxDifference,
   measurePeak,
 } from '../support/measurements';
+import {renderAcrossChange} from '../support/renderAcrossChange';
 import {renderChain} from '../support/renderChain';
 import {concatSignals, createSilence, createSine} from '../support/signals';
 

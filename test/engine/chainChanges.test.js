@@ -3,6 +3,7 @@ import {
   createMonitoringCore,
 } from '../../dev/addon/offlineCore';
 import {EFFECT_TYPES} from '../../src/domain/effects';
+import {MICS} from '../support/chains';
 import {
   measureMaxDifference,
   measureMaxSecondDifference,
@@ -10,6 +11,7 @@ import {
   measurePeakDb,
   measureRmsDb,
 } from '../support/measurements';
+import {renderAcrossChange} from '../support/renderAcrossChange';
 import {renderChain} from '../support/renderChain';
 import {
   concatSignals,
@@ -19,8 +21,6 @@ import {
   createSine,
   sliceSeconds,
 } from '../support/signals';
-import {MICS} from './support/chains';
-import {renderAcrossChange} from './support/renderAcrossChange';
 
 // Near a peak of the sine, and off the control grid.
 const CHANGE_FRAME = 24050;

@@ -1,12 +1,12 @@
 import path from 'node:path';
 import {CORE_DIRECTORY} from '../../dev/addon/build';
 import {createEngineChain} from '../../dev/addon/offlineCore';
+import {createCoveringChains} from '../support/chains';
 import {measureMaxDifference} from '../support/measurements';
 import {renderChain} from '../support/renderChain';
 import {createSine} from '../support/signals';
 import {runChainHost} from './host/runChainHost';
-import {createCoveringChains} from './support/chains';
-import {compileProgram} from './support/programs';
+import {compileProgram} from './support/compileProgram';
 
 const input = createSine({amplitude: 0.1});
 let hostPath;

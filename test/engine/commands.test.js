@@ -5,6 +5,7 @@ import {
 } from '../../dev/addon/offlineCore';
 import {CORE_COMMANDS} from '../../src/services/audio';
 import {encodeChain} from '../../src/services/audio/messages/chainEncoding';
+import {MICS, createCoveringChains} from '../support/chains';
 import {
   measureMaxDifference,
   measurePeak,
@@ -12,7 +13,6 @@ import {
 } from '../support/measurements';
 import {renderChain} from '../support/renderChain';
 import {createSine, sliceSeconds} from '../support/signals';
-import {MICS, createCoveringChains} from './support/chains';
 
 const chain = createEngineChain(createCoveringChains('default')[1], {
   mic: MICS[0],

@@ -8,14 +8,14 @@ import {
   measurePeak,
   measureRmsDb,
 } from '../support/measurements';
+import {pollEventsNamed} from '../support/pollEventsNamed';
+import {renderAcrossChange} from '../support/renderAcrossChange';
 import {
   countFrames,
   createNoise,
   createSilence,
   createSine,
 } from '../support/signals';
-import {pollEventsNamed} from './support/events';
-import {renderAcrossChange} from './support/renderAcrossChange';
 
 const channels = [createSine(), createSine({frequencyHz: 170})];
 

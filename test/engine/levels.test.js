@@ -4,8 +4,8 @@ import {
   createOfflineCore,
 } from '../../dev/addon/offlineCore';
 import {synthesizeVowel} from '../../dev/singer';
+import {pollEventsNamed} from '../support/pollEventsNamed';
 import {createImpulse, createSilence, createSine} from '../support/signals';
-import {pollEventsNamed} from './support/events';
 
 const createVowel = pitchHz =>
   synthesizeVowel({

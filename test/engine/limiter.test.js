@@ -1,3 +1,4 @@
+import {MICS, createCoveringChains} from '../support/chains';
 import {
   convertDbToGain,
   measureMaxDifference,
@@ -14,9 +15,8 @@ import {
   createSine,
   sliceSeconds,
 } from '../support/signals';
-import {MICS, createCoveringChains} from './support/chains';
 
-const HOSTILE_INPUTS = {
+const EXTREME_INPUTS = {
   silence: createSilence(),
   'full-scale DC': createSilence().fill(1),
   clipping: createSine().map(Math.sign),
@@ -56,21 +56,21 @@ test('the gain returns to exactly 1 within 0.3 s of a 12 dB overload', async () 
   ).toBe(0);
 });
 
-describe.each(Object.entries(HOSTILE_INPUTS))(
+describe.each(Object.entries(EXTREME_INPUTS))(
   'with %s as input',
-  (_, hostileInput) => {
+  (_, extremeInput) => {
     test('the output of every effect is finite and under 0 dBFS', async () => {
       for (const slots of [
         [],
         ...['min', 'default', 'max'].flatMap(createCoveringChains),
       ]) {
-        const {left, right} = await renderChain(hostileInput, slots);
+        const {left, right} = await renderChain(extremeInput, slots);
         expect(measurePeak(concatSignals(left, right))).toBeLessThan(1);
       }
     });
 
     test('every effect passes a voice afterwards', async () => {
-      const input = concatSignals(hostileInput, createSine({seconds: 2}));
+      const input = concatSignals(extremeInput, createSine({seconds: 2}));
       for (const slots of createCoveringChains('default')) {
         const {left} = await renderChain(input, slots, {mic: MICS[0]});
         expect(measureRmsDb(sliceSeconds(left, 2.5))).toBeGreaterThan(-40);

@@ -8,6 +8,8 @@ import {
   measureMaxSecondDifference,
   measurePeak,
 } from '../support/measurements';
+import {pollEventsNamed} from '../support/pollEventsNamed';
+import {renderAcrossChange} from '../support/renderAcrossChange';
 import {renderChain} from '../support/renderChain';
 import {
   SAMPLE_RATES_HZ,
@@ -15,8 +17,6 @@ import {
   createSine,
   sliceSeconds,
 } from '../support/signals';
-import {pollEventsNamed} from './support/events';
-import {renderAcrossChange} from './support/renderAcrossChange';
 
 const input = createSine();
 

@@ -5,7 +5,7 @@ import {SCENARIOS} from './scenario';
 import {createPresetScenario} from './scenario/live';
 import {runScenario} from './scenario/runScenario';
 import {pollInAudioCallback, startStream} from './scenario/steps';
-import {compileProgram} from './support/programs';
+import {compileProgram} from './support/compileProgram';
 
 const MAX_HEAP_BYTES = 32e6;
 
@@ -58,8 +58,8 @@ describe.each([0, 64, 4800])(
     });
 
     test('the heap does not grow', () => {
-      const [shortRunBytes, longRunBytes] = [8, 24].map(lapCount =>
-        measurePeakHeapBytes(createPresetScenario(frameCount, lapCount)),
+      const [shortRunBytes, longRunBytes] = [8, 24].map(repeatCount =>
+        measurePeakHeapBytes(createPresetScenario(frameCount, repeatCount)),
       );
       expect(longRunBytes - shortRunBytes).toBeLessThan(4096);
     });

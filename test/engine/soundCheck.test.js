@@ -10,8 +10,8 @@ import {
   measurePeak,
   measureToneDb,
 } from '../support/measurements';
+import {pollEventsNamed} from '../support/pollEventsNamed';
 import {createSine, sliceSeconds} from '../support/signals';
-import {pollEventsNamed} from './support/events';
 
 const PHRASE_HZ = 220;
 const MICROPHONE_HZ = 700;

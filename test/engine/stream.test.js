@@ -5,11 +5,13 @@ import {
   createMonitoringCore,
 } from '../../dev/addon/offlineCore';
 import {synthesizeSinger} from '../../dev/singer';
+import {MICS, createCoveringChains, createEverySlot} from '../support/chains';
 import {
   measureMaxDifference,
   measurePeak,
   measureRmsDb,
 } from '../support/measurements';
+import {pollEventsNamed} from '../support/pollEventsNamed';
 import {renderChain} from '../support/renderChain';
 import {
   SAMPLE_RATES_HZ,
@@ -18,8 +20,6 @@ import {
   createSilence,
   createSine,
 } from '../support/signals';
-import {MICS, createCoveringChains, createEverySlot} from './support/chains';
-import {pollEventsNamed} from './support/events';
 
 const SEGMENT_FRAMES = 9001;
 

@@ -1,34 +1,25 @@
-import {execFileSync} from 'node:child_process';
-import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
-import {PROJECT_ROOT} from './support/nativeSources';
+import {runProgram} from '../support/runProgram';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 
 const SHELL_DIRECTORY = 'modules/audio-engine/android/src/main/cpp';
 const BLOCK_FRAMES = 96;
-const CUSHION_FRAMES = 96;
+const MARGIN_FRAMES = 96;
 const CALLBACKS_PER_SECOND = 48000 / BLOCK_FRAMES;
 
-const buildDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-'));
-const bindingPath = path.join(buildDirectory, 'inputQueue');
+const bindingPath = path.join(createSuiteDirectory(), 'inputQueue');
 
 beforeAll(() => {
-  execFileSync(
-    'c++',
-    [
-      '-std=c++20',
-      '-Imodules/audio-engine/cpp',
-      `-I${SHELL_DIRECTORY}`,
-      `${SHELL_DIRECTORY}/InputQueue.cpp`,
-      'test/phones/support/InputQueueBinding.cpp',
-      '-o',
-      bindingPath,
-    ],
-    {cwd: PROJECT_ROOT},
-  );
+  runProgram('c++', [
+    '-std=c++20',
+    '-Imodules/audio-engine/cpp',
+    `-I${SHELL_DIRECTORY}`,
+    `${SHELL_DIRECTORY}/InputQueue.cpp`,
+    'test/phones/support/InputQueueBinding.cpp',
+    '-o',
+    bindingPath,
+  ]);
 });
-
-afterAll(() => fs.rmSync(buildDirectory, {recursive: true}));
 
 /** Returns the number of input frames that arrive before each callback. */
 const createArrivals = (durationSec, getFrameCount = () => BLOCK_FRAMES) =>
@@ -39,12 +30,10 @@ const createArrivals = (durationSec, getFrameCount = () => BLOCK_FRAMES) =>
 /** Returns each block from the first audible one on. `firstFrame` is 0 for a silent block. */
 const runQueue = arrivals => {
   const input = [
-    CUSHION_FRAMES,
+    MARGIN_FRAMES,
     ...arrivals.flatMap(frameCount => [frameCount, BLOCK_FRAMES]),
   ].join(' ');
-  const lines = execFileSync(bindingPath, {input, encoding: 'utf8'})
-    .trim()
-    .split('\n');
+  const lines = runProgram(bindingPath, [], {input}).trim().split('\n');
   let capturedFrames = 0;
   const blocks = lines.map((line, index) => {
     const [firstFrame, lastFrame] = line.split(' ').map(Math.abs);
@@ -67,7 +56,7 @@ test('the first 200 ms are silent, which leaves time to mute a lost route', () =
 test('input that piled up before the output started is never heard', () => {
   const [firstBlock] = runQueue([4000, ...createArrivals(1)]);
 
-  expect(firstBlock.delayFrames).toBe(CUSHION_FRAMES);
+  expect(firstBlock.delayFrames).toBe(MARGIN_FRAMES);
 });
 
 test.each([
@@ -102,7 +91,7 @@ test('an input clock that runs 100 ppm fast does not add delay', () => {
     createArrivals(100, index => BLOCK_FRAMES + Number(index % 104 === 0)),
   );
 
-  expect(
-    blocks.filter(block => block.delayFrames > 3 * CUSHION_FRAMES),
-  ).toEqual([]);
+  expect(blocks.filter(block => block.delayFrames > 3 * MARGIN_FRAMES)).toEqual(
+    [],
+  );
 });

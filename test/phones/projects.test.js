@@ -9,7 +9,8 @@ import {
   OWN_APP_ID,
 } from '../../src/domain/entitlements/siblingRecord';
 import {ALL_PRODUCT_IDS} from '../../src/domain/products';
-import {PROJECT_ROOT, readSource} from './support/nativeSources';
+import {PROJECT_ROOT} from '../support/runProgram';
+import {readSource} from './support/nativeSources';
 
 const IOS_DIRECTORY = path.join(PROJECT_ROOT, 'ios');
 

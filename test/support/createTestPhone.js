@@ -1,12 +1,11 @@
 import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import {createDesktopShell} from '../../dev/shell';
 import {createManualSoundCard} from '../../dev/shell/manualSoundCard';
 import {createDevPurchases} from '../../dev/store';
 import {createAudioService} from '../../src/services/audio';
 import {createDatabase} from '../../src/services/database';
 import {createSqliteConnection} from './sqliteConnection';
+import {createTemporaryDirectory} from './temporaryDirectories';
 
 const openPhones = [];
 
@@ -25,7 +24,7 @@ const createMemoryStorage = () => {
 const createInstallation = () => {
   const {getItem, setItem} = createMemoryStorage();
   return {
-    directory: fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-test-')),
+    directory: createTemporaryDirectory(),
     connection: createSqliteConnection(),
     settingsStorage: {
       getItem: async key => getItem(key),

@@ -3,12 +3,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {createPresetScenario} from '../../engine/scenario/live';
 import {runScenario} from '../../engine/scenario/runScenario';
-import {runProgram} from '../../engine/support/programs';
 import {
   convertGainToDb,
   measureMaxDifference,
   measurePeakDb,
 } from '../../support/measurements';
+import {runProgram} from '../../support/runProgram';
 import {buildCore, buildRunner} from './builds';
 
 // The two math libraries can round a filter coefficient differently.

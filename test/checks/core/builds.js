@@ -1,12 +1,11 @@
-import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import memoize from 'lodash/memoize';
-import {runProgram} from '../../engine/support/programs';
+import {runProgram} from '../../support/runProgram';
+import {createScriptDirectory} from '../../support/temporaryDirectories';
 
 // Outside the project, because Expo takes CMake's compiler_depend.ts files for TypeScript.
-const BUILD_ROOT = fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-core-'));
-process.on('exit', () => fs.rmSync(BUILD_ROOT, {recursive: true}));
+const BUILD_ROOT = createScriptDirectory();
 
 const STRICT_FLAGS = '-Wall -Wextra -Werror';
 

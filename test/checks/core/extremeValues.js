@@ -7,7 +7,7 @@ import {
   startStream,
   tryCommand,
 } from '../../engine/scenario/steps';
-import {MICS, createCoveringChains} from '../../engine/support/chains';
+import {MICS, createCoveringChains} from '../../support/chains';
 
 const EXTREME_NUMBERS = [
   0,

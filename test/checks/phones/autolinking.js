@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {runProgram} from './runProgram';
+import {runProgram} from '../../support/runProgram';
 
 const MODULE_CLASSES = ['EmberlarkAudioModule', 'EmberlarkPurchasesModule'];
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
-import {runProgram} from './runProgram';
+import {runProgram} from '../../support/runProgram';
 
 const HERMES_COMPILER_PATH = path.join(
   path.dirname(require.resolve('hermes-compiler/package.json')),

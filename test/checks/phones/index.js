@@ -1,17 +1,14 @@
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
+import {createScriptDirectory} from '../../support/temporaryDirectories';
 import {checkAutolinking} from './autolinking';
 import {checkBundle} from './bundle';
 import {checkJniLayer} from './jniLayer';
 
-const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-'));
-try {
-  checkAutolinking('android');
-  checkAutolinking('apple');
-  checkJniLayer(outputDirectory);
-  checkBundle('android', outputDirectory);
-  checkBundle('ios', outputDirectory);
-} finally {
-  fs.rmSync(outputDirectory, {recursive: true});
-}
+Object.assign(process.env, {EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1'});
+
+const outputDirectory = createScriptDirectory();
+
+checkAutolinking('android');
+checkAutolinking('apple');
+checkJniLayer(outputDirectory);
+checkBundle('android', outputDirectory);
+checkBundle('ios', outputDirectory);

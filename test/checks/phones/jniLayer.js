@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {runProgram} from './runProgram';
+import {runProgram} from '../../support/runProgram';
 
 const findJdkDirectory = () =>
   process.env.JAVA_HOME ??

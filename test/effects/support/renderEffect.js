@@ -2,8 +2,8 @@ import {
   DEFAULT_SAMPLE_RATE_HZ,
   createMonitoringCore,
 } from '../../../dev/addon/offlineCore';
-import {pollEventsNamed} from '../../engine/support/events';
 import {measureToneDb} from '../../support/measurements';
+import {pollEventsNamed} from '../../support/pollEventsNamed';
 import {renderChain} from '../../support/renderChain';
 import {createSine, sliceSeconds} from '../../support/signals';
 import {splitIntoWindows} from './analysis';

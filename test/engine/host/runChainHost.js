@@ -1,5 +1,5 @@
 import {convertBytesToSamples} from '../../../dev/addon/channels';
-import {runProgram} from '../support/programs';
+import {runProgram} from '../../support/runProgram';
 
 /** Returns the left channel of `input` through a build of ChainHost.cpp. */
 export const runChainHost = (hostPath, input, engineSlots) => {

@@ -1,7 +1,7 @@
 import {createEngineChain} from '../../../dev/addon/offlineCore';
 import {FACTORY_PRESETS} from '../../../src/domain/presets';
 import {createMicSlot} from '../../../src/services/audio/messages/chainEncoding';
-import {MICS, createCoveringChains} from '../support/chains';
+import {MICS, createCoveringChains} from '../../support/chains';
 import {
   loseRoute,
   processFrames,
@@ -19,9 +19,9 @@ const startMonitoring = sampleRateHz => [
 ];
 
 /** Plays each factory preset for `frameCount` frames, with a mic model. */
-export const createPresetScenario = (frameCount, lapCount = 1) => [
+export const createPresetScenario = (frameCount, repeatCount = 1) => [
   startMonitoring(48000),
-  Array(lapCount).fill(
+  Array(repeatCount).fill(
     FACTORY_PRESETS.map(({id, chain}, index) => [
       setSlots(chain.slots, {chainId: id, mic: MICS[index % MICS.length]}),
       processFrames(frameCount),

@@ -1,5 +1,5 @@
 import {createEngineChain} from '../../../dev/addon/offlineCore';
-import {MICS, createCoveringChains} from '../support/chains';
+import {MICS, createCoveringChains} from '../../support/chains';
 import {
   loseRoute,
   processFrames,

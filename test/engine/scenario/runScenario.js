@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import once from 'lodash/once';
 import {
@@ -7,7 +6,8 @@ import {
   interleaveChannels,
 } from '../../../dev/addon/channels';
 import {synthesizeSinger} from '../../../dev/singer';
-import {runProgram} from '../support/programs';
+import {runProgram} from '../../support/runProgram';
+import {createTemporaryDirectory} from '../../support/temporaryDirectories';
 
 const createInput = once(() =>
   interleaveChannels(
@@ -19,9 +19,7 @@ const createInput = once(() =>
 
 /** Runs `scenario` with a runner's command line and returns {stdout, output}, as interleaved stereo. */
 export const runScenario = ([program, ...args], scenario) => {
-  const directory = fs.mkdtempSync(
-    path.join(os.tmpdir(), 'emberlark-scenario-'),
-  );
+  const directory = createTemporaryDirectory();
   try {
     fs.writeFileSync(path.join(directory, 'input.f32'), createInput());
     const stdout = runProgram(program, args, {

@@ -1,5 +1,5 @@
 // Exposes the Android shell's InputQueue to inputQueue.test.js through standard input and output.
-// Input: "cushionFrames", then "arrivedFrames blockFrames" for each callback. Output: the first and
+// Input: "marginFrames", then "arrivedFrames blockFrames" for each callback. Output: the first and
 // last sample of each block. Frame n, counted from 1, is the stereo pair (n, -n).
 
 #include <algorithm>
@@ -9,9 +9,9 @@
 
 int main() {
   constexpr int kChannelCount = 2;
-  int cushionFrames = 0;
-  std::cin >> cushionFrames;
-  emberlark::InputQueue queue(kChannelCount, cushionFrames);
+  int marginFrames = 0;
+  std::cin >> marginFrames;
+  emberlark::InputQueue queue(kChannelCount, marginFrames);
 
   int capturedFrames = 0;
   int writtenFrames = 0;

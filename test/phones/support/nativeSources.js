@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
-export const PROJECT_ROOT = path.resolve(__dirname, '../../..');
+import {PROJECT_ROOT} from '../../support/runProgram';
 
 // Paths in this module are relative to PROJECT_ROOT.
 

@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import {WaveFile} from 'wavefile';
 import {listCatalog, parseOptions} from '../../dev/render/options';
@@ -7,20 +6,19 @@ import {readWavFile, writeWavFile} from '../../dev/render/wavFile';
 import {EFFECT_TYPES} from '../../src/domain/effects';
 import {MIC_MODELS} from '../../src/domain/mics';
 import {FACTORY_PRESETS} from '../../src/domain/presets';
+import {MICS} from '../support/chains';
 import {measureMaxDifference} from '../support/measurements';
 import {renderChain} from '../support/renderChain';
+import {runProgram} from '../support/runProgram';
 import {createSine} from '../support/signals';
-import {MICS} from './support/chains';
-import {runProgram} from './support/programs';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 
-const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-render-'));
+const directory = createSuiteDirectory();
 const inputPath = path.join(directory, 'in.wav');
 const outputPath = path.join(directory, 'out.wav');
 
 const runRender = (...args) =>
   runProgram('npm', ['run', '--silent', 'render', '--', ...args]);
-
-afterAll(() => fs.rmSync(directory, {recursive: true}));
 
 describe('npm run render', () => {
   test('streams a file through a preset and a mic, and prints its figures', async () => {

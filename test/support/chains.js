@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
-import {SLOT_COUNT} from '../../../src/domain/chain';
-import {EFFECTS} from '../../../src/domain/effects';
-import {MIC_MODELS, resolveEngineMic} from '../../../src/domain/mics';
+import {SLOT_COUNT} from '../../src/domain/chain';
+import {EFFECTS} from '../../src/domain/effects';
+import {MIC_MODELS, resolveEngineMic} from '../../src/domain/mics';
 
 export const MICS = MIC_MODELS.map(({id}) =>
   resolveEngineMic({micModelId: id}),
