@@ -15,7 +15,6 @@ const createPathChecks = directory => {
     probeFile: uri => checkPath(fileURLToPath(uri)),
     decodeFile: (jobId, uri) => checkPath(fileURLToPath(uri)),
     encodeM4a: (jobId, filePath) => checkPath(filePath),
-    getFileSize: checkPath,
     listFileNames: checkPath,
     createDirectory: checkPath,
     deleteFile: checkPath,

@@ -1,4 +1,4 @@
-import {existsSync, mkdirSync, statSync} from 'node:fs';
+import {existsSync, mkdirSync} from 'node:fs';
 import {mkdir, readdir, rm, statfs} from 'node:fs/promises';
 import path from 'node:path';
 
@@ -17,8 +17,6 @@ export const createFiles = directory => {
       const {bavail, bsize} = await statfs(directory);
       return simulatedFreeBytes ?? bavail * bsize;
     },
-    getFileSize: async filePath =>
-      statSync(filePath, {throwIfNoEntry: false})?.size ?? null,
     listFileNames: async directoryPath => {
       const entries = existsSync(directoryPath)
         ? await readdir(directoryPath, {withFileTypes: true})

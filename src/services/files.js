@@ -8,10 +8,6 @@ export const createFilesService = () => ({
   documentsPath: convertFileUriToPath(Paths.document.uri),
   cachePath: convertFileUriToPath(Paths.cache.uri),
   getFreeBytes: async () => Paths.availableDiskSpace,
-  getFileSize: async path => {
-    const file = getFile(path);
-    return file.exists ? file.size : null;
-  },
   listFileNames: async path => {
     const directory = getDirectory(path);
     const entries = directory.exists ? directory.list() : [];

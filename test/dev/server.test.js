@@ -103,7 +103,6 @@ describe('origins and hosts', () => {
 describe('paths', () => {
   test.each([
     ['deleteFile', [outsidePath]],
-    ['getFileSize', [outsidePath]],
     ['listFileNames', [directory]],
     ['createDirectory', [path.join(directory, 'new')]],
     ['probeFile', [pathToFileURL(outsidePath).href]],
