@@ -93,6 +93,25 @@ test('audio resumes after a call with the monitor off', async () => {
   expect(measureOutputPeak(phone)).toBe(0);
 });
 
+test('audio resumes when a call ends while a refused start is still returning', async () => {
+  const {phone, getState} = await launchStore();
+  await phone.hardware.setCallActive(true);
+  await waitUntil(() => !selectRoute(getState()));
+  const {start} = phone.shell;
+  jest
+    .spyOn(phone.shell, 'start')
+    .mockImplementationOnce(options =>
+      start(options).finally(() => phone.hardware.setCallActive(false)),
+    );
+
+  await phone.setForeground(true);
+  await waitUntil(
+    () => getState().audio.streamFault || selectHasInput(getState()),
+  );
+
+  expect(selectHasInput(getState())).toBe(true);
+});
+
 test('a permission granted in system settings opens the microphone on return', async () => {
   const {phone, getState} = await launchStore(
     createTestPhone({permissionStatuses: {microphone: 'blocked'}}),

@@ -156,7 +156,9 @@ export const createSession = async () => {
         await session.advanceAudio(WAIT_STEP_FRAMES);
         return condition(session.getState());
       }).catch(() => {
-        throw new Error(`The app is stuck before: ${condition}`);
+        throw new Error(
+          `The app is stuck before ${condition}, with the audio state ${JSON.stringify(session.getState().audio)}`,
+        );
       }),
   };
 

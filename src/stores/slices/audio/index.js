@@ -13,6 +13,7 @@ const audioSlice = createSlice({
     },
     // 'interrupted' or 'unavailable' while the stream is down and waits for a retry.
     streamFault: null,
+    retryCount: 0,
     isForeground: true,
     isInputSilent: false,
     isFallbackInput: false,
@@ -22,6 +23,10 @@ const audioSlice = createSlice({
     audioStateChanged: (state, {payload: changes}) => {
       Object.assign(state, changes);
     },
+    streamRetryRequested: state => {
+      state.streamFault = null;
+      state.retryCount += 1;
+    },
     /** `source` needs `mode` ('none', 'playback' or 'microphone') to continue off screen. */
     audioActivityChanged: (state, {payload: {source, mode}}) => {
       state.activityModes[source] = mode;
@@ -29,6 +34,7 @@ const audioSlice = createSlice({
   },
 });
 
-export const {audioStateChanged, audioActivityChanged} = audioSlice.actions;
+export const {audioStateChanged, streamRetryRequested, audioActivityChanged} =
+  audioSlice.actions;
 
 export default audioSlice.reducer;

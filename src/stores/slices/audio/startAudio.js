@@ -34,7 +34,7 @@ const handleDeviceChange =
       dispatch(audioStateChanged({streamFault: 'unavailable'}));
     } else if (
       reason === 'added' &&
-      getState().audio.streamFault === 'unavailable'
+      getState().audio.streamFault !== 'interrupted'
     ) {
       dispatch(retryStream());
     }
@@ -45,10 +45,10 @@ const handleInterruption =
   dispatch => {
     if (isInterrupted) {
       dispatch(muteMonitor('A call or another app took the audio'));
+      dispatch(audioStateChanged({streamFault: 'interrupted'}));
+    } else {
+      dispatch(retryStream());
     }
-    dispatch(
-      audioStateChanged({streamFault: isInterrupted ? 'interrupted' : null}),
-    );
   };
 
 const handleInputSilence =

@@ -28,14 +28,22 @@ export const syncStream =
   () =>
   (dispatch, getState, {audio}) => {
     const enqueueTask = createSerialQueue();
-    const updateRoute = requestRoute =>
-      enqueueTask(requestRoute).then(
+    const applyRequestedRoute = requestRoute => {
+      const {retryCount} = getState().audio;
+      // The end of a call can be reported before the refusal that the call caused.
+      const handleRefusal = () =>
+        getState().audio.retryCount === retryCount
+          ? dispatch(
+              audioStateChanged({route: null, streamFault: 'unavailable'}),
+            )
+          : applyRequestedRoute(requestRoute);
+      return requestRoute().then(
         route => dispatch(applyRoute(route)),
-        () =>
-          dispatch(
-            audioStateChanged({route: null, streamFault: 'unavailable'}),
-          ),
+        handleRefusal,
       );
+    };
+    const updateRoute = requestRoute =>
+      enqueueTask(() => applyRequestedRoute(requestRoute));
 
     dispatch(
       observeState(

@@ -11,7 +11,7 @@ import {
   selectIsMicrophoneDenied,
   selectRoute,
 } from './selectors';
-import {audioStateChanged} from '.';
+import {audioStateChanged, streamRetryRequested} from '.';
 
 const BYTES_PER_MB = 1e6;
 const MIN_FREE_MB = 200;
@@ -29,7 +29,7 @@ export const applyRoute = route => (dispatch, getState) => {
   dispatch(audioStateChanged({route}));
 };
 
-export const retryStream = () => audioStateChanged({streamFault: null});
+export const retryStream = () => streamRetryRequested();
 
 export const setSourceMic = sourceMicId => (dispatch, getState) => {
   const state = getState();
