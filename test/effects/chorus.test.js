@@ -1,7 +1,7 @@
 import {measurePeak, measureToneDb} from '../support/measurements';
 import {createSine, sliceSeconds} from '../support/signals';
 import {
-  DETUNE_WINDOW_SECONDS,
+  DETUNE_WINDOW_SEC,
   getRelativeError,
   measureCorrelation,
   measureDetuneCents,
@@ -31,7 +31,7 @@ test.each([0.5, 2, 8])('the pitch cycles at a Rate of %d Hz', async rate => {
   const [detuneCents] = await renderDetuneCents({rate});
   expect(
     getRelativeError(
-      measureFrequencyHz(detuneCents, 1 / DETUNE_WINDOW_SECONDS),
+      measureFrequencyHz(detuneCents, 1 / DETUNE_WINDOW_SEC),
       rate,
     ),
   ).toBeLessThan(0.01);

@@ -12,7 +12,7 @@ import {
   sliceSeconds,
 } from '../support/signals';
 import {
-  DETUNE_WINDOW_SECONDS,
+  DETUNE_WINDOW_SEC,
   getRelativeError,
   measureAutocorrelation,
   measureCorrelation,
@@ -52,8 +52,8 @@ test.each([5, 30])(
 test('the drift has no cycle of 0.5 to 10 s', async () => {
   const [detuneCents] = await renderDetuneCents();
   const correlations = range(
-    0.5 / DETUNE_WINDOW_SECONDS,
-    10 / DETUNE_WINDOW_SECONDS,
+    0.5 / DETUNE_WINDOW_SEC,
+    10 / DETUNE_WINDOW_SEC,
     5,
   ).map(lag => measureAutocorrelation(detuneCents, lag));
   expect(Math.max(...correlations)).toBeLessThan(0.3);
@@ -68,8 +68,8 @@ test('the two takes drift independently', async () => {
 test.each([8, 24, 60])(
   'the timing drifts around a Delay of %i ms',
   async delay => {
-    const intervalSeconds = 0.2;
-    const intervalFrames = countFrames(intervalSeconds);
+    const intervalSec = 0.2;
+    const intervalFrames = countFrames(intervalSec);
     const impulses = createSignal(
       (_, frame) => (frame % intervalFrames === 0 ? 0.5 : 0),
       {seconds: 30},
@@ -79,7 +79,7 @@ test.each([8, 24, 60])(
       {...TAKES_ONLY, delay, detune: 30},
       impulses,
     );
-    const delaysMs = splitIntoWindows(left, intervalSeconds).map(
+    const delaysMs = splitIntoWindows(left, intervalSec).map(
       samples => samples.indexOf(measurePeak(samples)) / countFrames(0.001),
     );
     expect(Math.min(...delaysMs)).toBeGreaterThan(0.4 * delay);

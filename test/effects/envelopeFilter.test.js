@@ -8,7 +8,7 @@ import {
 } from '../support/signals';
 import {findTimeConstantIndex, getRelativeError} from './support/analysis';
 import {
-  METER_INTERVAL_SECONDS,
+  METER_INTERVAL_SEC,
   measureSineGainDb,
   recordMeter,
   renderEffect,
@@ -25,9 +25,9 @@ const measureTimeConstantMs = async (params, before, after) => {
     'sweepHz',
   );
   const response = sweepHz
-    .slice(Math.floor(1 / METER_INTERVAL_SECONDS) - 1)
+    .slice(Math.floor(1 / METER_INTERVAL_SEC) - 1)
     .map(Math.log2);
-  return 1000 * METER_INTERVAL_SECONDS * findTimeConstantIndex(response);
+  return 1000 * METER_INTERVAL_SEC * findTimeConstantIndex(response);
 };
 
 describe.each(SAMPLE_RATES_HZ)('at %i Hz', sampleRateHz => {

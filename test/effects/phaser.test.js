@@ -42,7 +42,7 @@ describe.each(SAMPLE_RATES_HZ)('at %i Hz', sampleRateHz => {
 });
 
 test.each([0.5, 2, 8])('the notch moves at a Rate of %d Hz', async rate => {
-  const windowSeconds = 0.005;
+  const windowSec = 0.005;
   // The tone stays on one slope of the notch, so its level follows the sweep.
   const input = createSine({frequencyHz: 1200, seconds: 6});
   const {left} = await renderEffect(
@@ -51,11 +51,11 @@ test.each([0.5, 2, 8])('the notch moves at a Rate of %d Hz', async rate => {
     input,
   );
   const meanDb = measureRmsDb(left);
-  const levelsDb = splitIntoWindows(left, windowSeconds)
+  const levelsDb = splitIntoWindows(left, windowSec)
     .slice(10)
     .map(samples => measureRmsDb(samples) - meanDb);
   expect(
-    getRelativeError(measureFrequencyHz(levelsDb, 1 / windowSeconds), rate),
+    getRelativeError(measureFrequencyHz(levelsDb, 1 / windowSec), rate),
   ).toBeLessThan(0.01);
 });
 

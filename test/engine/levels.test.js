@@ -9,10 +9,8 @@ import {createImpulse, createSilence, createSine} from '../support/signals';
 
 const createVowel = pitchHz =>
   synthesizeVowel({
-    sampleRateHz: 48000,
     pitchHz,
     durationSec: 3,
-    vibratoCents: 0,
   }).subarray(0, 96000);
 
 const measureLevel = (core, input) => {

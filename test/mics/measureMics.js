@@ -6,7 +6,7 @@ import {convertDbToGain, measureToneDb} from '../support/measurements';
 import {renderChain} from '../support/renderChain';
 import {createSine, sliceSeconds} from '../support/signals';
 
-const SETTLING_SECONDS = 0.1;
+const SETTLING_SEC = 0.1;
 
 /** 80 Hz to 14.5 kHz. */
 export const HALF_OCTAVE_FREQUENCIES_HZ = range(16).map(
@@ -17,7 +17,7 @@ export const HALF_OCTAVE_FREQUENCIES_HZ = range(16).map(
 export const renderSine = async (mic, {sampleRateHz, ...sineOptions}) => {
   const input = createSine({seconds: 0.25, sampleRateHz, ...sineOptions});
   const {left} = await renderChain(input, [], {mic, sampleRateHz});
-  const output = sliceSeconds(left, SETTLING_SECONDS, Infinity, sampleRateHz);
+  const output = sliceSeconds(left, SETTLING_SEC, Infinity, sampleRateHz);
   const inputDb = measureToneDb(input, sineOptions.frequencyHz, sampleRateHz);
   return frequencyHz =>
     measureToneDb(output, frequencyHz, sampleRateHz) - inputDb;

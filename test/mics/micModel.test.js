@@ -201,16 +201,12 @@ test.each([
 ])('switching %s makes no click', async (_, mics) => {
   const core = await createMonitoringCore();
   // Not a whole number of cycles, so that switches land at many phases.
-  const stepSeconds = 0.151;
-  const input = createSine({seconds: stepSeconds * mics.length});
+  const stepSec = 0.151;
+  const input = createSine({seconds: stepSec * mics.length});
   const outputs = [];
   for (const [index, mic] of mics.entries()) {
     await core.audio.setMicModel({mic});
-    const step = sliceSeconds(
-      input,
-      index * stepSeconds,
-      (index + 1) * stepSeconds,
-    );
+    const step = sliceSeconds(input, index * stepSec, (index + 1) * stepSec);
     outputs.push(core.process(step).left);
     core.pollEvents();
   }

@@ -51,14 +51,14 @@ export const concatSignals = (...signals) => {
   return result;
 };
 
-/** Returns a view from `startSeconds` to `endSeconds`, or to the end. */
+/** Returns a view from `startSec` to `endSec`, or to the end. */
 export const sliceSeconds = (
   samples,
-  startSeconds,
-  endSeconds = Infinity,
+  startSec,
+  endSec = Infinity,
   sampleRateHz,
 ) =>
   samples.subarray(
-    countFrames(startSeconds, sampleRateHz),
-    countFrames(endSeconds, sampleRateHz),
+    countFrames(startSec, sampleRateHz),
+    countFrames(endSec, sampleRateHz),
   );

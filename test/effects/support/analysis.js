@@ -5,8 +5,8 @@ import {measureRmsDb} from '../../support/measurements';
 import {concatSignals, countFrames} from '../../support/signals';
 
 /** Drops a last window that is incomplete. */
-export const splitIntoWindows = (samples, windowSeconds) => {
-  const windowFrames = countFrames(windowSeconds);
+export const splitIntoWindows = (samples, windowSec) => {
+  const windowFrames = countFrames(windowSec);
   return range(windowFrames, samples.length + 1, windowFrames).map(endFrame =>
     samples.subarray(endFrame - windowFrames, endFrame),
   );
@@ -48,11 +48,11 @@ export const measureFrequencyHz = (values, sampleRateHz) => {
   );
 };
 
-export const DETUNE_WINDOW_SECONDS = 0.01;
+export const DETUNE_WINDOW_SEC = 0.01;
 
-/** Returns the offset in cents of a sine from `referenceHz`, in every DETUNE_WINDOW_SECONDS. */
+/** Returns the offset in cents of a sine from `referenceHz`, in every DETUNE_WINDOW_SEC. */
 export const measureDetuneCents = (samples, referenceHz) =>
-  splitIntoWindows(samples, DETUNE_WINDOW_SECONDS).map(windowSamples =>
+  splitIntoWindows(samples, DETUNE_WINDOW_SEC).map(windowSamples =>
     getCents(
       measureFrequencyHz(windowSamples, DEFAULT_SAMPLE_RATE_HZ),
       referenceHz,
