@@ -73,3 +73,13 @@ test('the mini transport stops the loop from another tab', async () => {
   const output = await processInput(phone, createSilence());
   expect(measurePeak(sliceSeconds(output, 0.01))).toBe(0);
 });
+
+test('the click’s mini transport shows on other tabs, but not on the Looper', async () => {
+  await openLooper();
+
+  await pressControl('Click', 'switch');
+  expect(screen.queryByLabelText('Stop the click')).toBeNull();
+
+  await pressControl('Live', 'tab');
+  expect(await screen.findByLabelText('Stop the click')).toBeOnTheScreen();
+});

@@ -15,7 +15,11 @@ const TabBar = ({state, navigation, insets}) => (
         ({name, miniTransport: Transport}, index) =>
           Transport &&
           index !== state.index && (
-            <Transport key={name} onOpen={() => navigation.navigate(name)} />
+            <Transport
+              key={name}
+              activeTabName={state.routeNames[state.index]}
+              onOpen={() => navigation.navigate(name)}
+            />
           ),
       )}
     </View>

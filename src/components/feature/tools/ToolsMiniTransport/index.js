@@ -1,4 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
+import {ROUTE_NAMES} from '../../../../constants/routeNames';
 import {
   selectIsMetronomeOn,
   selectIsWarmUpOn,
@@ -25,17 +26,19 @@ const TOOLS = [
     selectIsOn: selectIsMetronomeOn,
     selectDetail: state => `${selectTempoBpm(state)} BPM`,
     toggleTool: toggleMetronome,
+    // That tab has its own switch for the click, which this bar would push from under the finger.
+    hiddenTabName: ROUTE_NAMES.looper,
   },
 ];
 
-const ToolsMiniTransport = ({onOpen}) => {
+const ToolsMiniTransport = ({activeTabName, onOpen}) => {
   const dispatch = useDispatch();
   const tool = useSelector(state =>
     TOOLS.find(({selectIsOn}) => selectIsOn(state)),
   );
   const detail = useSelector(state => tool?.selectDetail(state));
 
-  return tool ? (
+  return tool && tool.hiddenTabName !== activeTabName ? (
     <MiniTransport
       icon={tool.icon}
       title={tool.title}
