@@ -15,5 +15,5 @@ export const ROUTE_NAMES = {
   import: 'Import',
   midi: 'Midi',
   privacy: 'Privacy',
-  licences: 'Licences',
+  licenses: 'Licenses',
 };

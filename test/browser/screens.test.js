@@ -32,7 +32,7 @@ const TOUR_STOPS = [
   {heading: 'MIDI', labels: [/^MIDI mappings/]},
   {heading: 'Store', labels: ['Back', 'Store']},
   {heading: 'Privacy', labels: ['Back', 'Privacy']},
-  {heading: 'Licences', labels: ['Back', 'Licences']},
+  {heading: 'Licenses', labels: ['Back', 'Licenses']},
 ];
 
 let app;

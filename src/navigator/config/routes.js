@@ -5,7 +5,7 @@ import ToolsMiniTransport from '../../components/feature/tools/ToolsMiniTranspor
 import {ROUTE_NAMES} from '../../constants/routeNames';
 import EffectEditorScreen from '../../screens/EffectEditor/EffectEditor.screen';
 import ImportScreen from '../../screens/Import/Import.screen';
-import LicencesScreen from '../../screens/Licences/Licences.screen';
+import LicensesScreen from '../../screens/Licenses/Licenses.screen';
 import LiveScreen from '../../screens/Live/Live.screen';
 import LooperScreen from '../../screens/Looper/Looper.screen';
 import MicRoomScreen from '../../screens/MicRoom/MicRoom.screen';
@@ -59,7 +59,7 @@ const ROUTES = [
   },
   {name: ROUTE_NAMES.midi, component: MidiScreen},
   {name: ROUTE_NAMES.privacy, component: PrivacyScreen},
-  {name: ROUTE_NAMES.licences, component: LicencesScreen},
+  {name: ROUTE_NAMES.licenses, component: LicensesScreen},
   {name: ROUTE_NAMES.micRoom, component: MicRoomScreen},
   {name: ROUTE_NAMES.store, component: StoreScreen},
 ];

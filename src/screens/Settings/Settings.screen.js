@@ -69,8 +69,8 @@ const SettingsScreen = ({navigation}) => {
         />
         <ListRow
           icon="license"
-          title="Licences"
-          {...createLinkProps(ROUTE_NAMES.licences)}
+          title="Licenses"
+          {...createLinkProps(ROUTE_NAMES.licenses)}
         />
         <Text variant="caption" isCentered>
           Emberlark {APP_VERSION}

@@ -1,10 +1,11 @@
-import {useState} from 'react';
+import {maxFontScales} from '../../../../constants/theme';
 import {
   convertValueToPosition,
   formatValue,
   snapToStep,
 } from '../../../../domain/parameters';
 import useAudioEvent from '../../../../hooks/useAudioEvent';
+import useInputReading from '../../../../hooks/useInputReading';
 import {Row, SegmentMeter, Text} from '../../../common';
 import {createRangeProps} from '../../../common/core/accessibility';
 import styles from './style';
@@ -20,8 +21,8 @@ const PEAK_FALL_DB_PER_EVENT = 0.25;
 const CLIPPING_DB = -0.5;
 
 const InputMeter = () => {
-  const [levelDb, setLevelDb] = useState(INPUT_LEVEL.min);
-  const [peakDb, setPeakDb] = useState(INPUT_LEVEL.min);
+  const [levelDb, setLevelDb] = useInputReading(INPUT_LEVEL.min);
+  const [peakDb, setPeakDb] = useInputReading(INPUT_LEVEL.min);
   useAudioEvent('level', ({inputPeakDb}) => {
     const nextLevelDb = snapToStep(INPUT_LEVEL, inputPeakDb);
     setLevelDb(nextLevelDb);
@@ -48,7 +49,7 @@ const InputMeter = () => {
       <Text
         variant="caption"
         color={isClipping ? 'danger' : 'textMuted'}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.value}>
         {valueText}
       </Text>

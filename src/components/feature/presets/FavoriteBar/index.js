@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {maxFontScales} from '../../../../constants/theme';
 import {FAVORITE_SLOTS} from '../../../../domain/presets';
 import {selectFavoritePresets} from '../../../../stores/slices/presets/selectors';
 import {Card, Text, Touchable} from '../../../common';
@@ -25,14 +26,14 @@ const FavoriteBar = ({selectedPresetId, labelPrefix = 'Favorite', onPress}) => {
               <Text
                 variant="heading"
                 color={isSelected ? 'textOnAccent' : 'heading'}
-                maxFontSizeMultiplier={1.2}>
+                maxFontSizeMultiplier={maxFontScales.compact}>
                 {slot}
               </Text>
               <Text
                 variant="caption"
                 color={isSelected ? 'textOnAccent' : 'textMuted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={maxFontScales.compact}
                 style={styles.name}>
                 {name}
               </Text>

@@ -1,25 +1,25 @@
 import {Linking} from 'react-native';
 import {Card, Chip, Row, Screen, Text} from '../../components/common';
-import componentsByLicence from '../../resource/licences.json';
+import componentsByLicense from '../../resource/licenses.json';
 
-const LicencesScreen = () => (
-  <Screen title="Licences">
+const LicensesScreen = () => (
+  <Screen title="Licenses">
     <Text color="textMuted">
       Emberlark is built with these open-source libraries and fonts.
     </Text>
-    {Object.entries(componentsByLicence).map(([licenceId, componentNames]) => (
-      <Card key={licenceId}>
+    {Object.entries(componentsByLicense).map(([licenseId, componentNames]) => (
+      <Card key={licenseId}>
         <Row isSpread>
           <Text variant="heading" role="heading">
-            {licenceId}
+            {licenseId}
           </Text>
           <Chip
             role="link"
             icon="open-in-new"
             title="Read"
-            label={`Read the ${licenceId} licence`}
+            label={`Read the ${licenseId} license`}
             onPress={() =>
-              Linking.openURL(`https://spdx.org/licenses/${licenceId}.html`)
+              Linking.openURL(`https://spdx.org/licenses/${licenseId}.html`)
             }
           />
         </Row>
@@ -33,4 +33,4 @@ const LicencesScreen = () => (
   </Screen>
 );
 
-export default LicencesScreen;
+export default LicensesScreen;
