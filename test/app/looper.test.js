@@ -61,7 +61,7 @@ test('a running loop holds the metronome, and Tools says why', async () => {
   await recordLoop();
   await pressControl('Tools', 'tab');
 
-  expect(screen.getByText(/keeping time with your loop/)).toBeOnTheScreen();
+  expect(screen.getByText(/tempo is held to your loop/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Faster'})).toBeDisabled();
 });
 

@@ -1,6 +1,7 @@
 import inRange from 'lodash/inRange';
 import {useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {getClipsEndFrame} from '../../../domain/recorder/clips';
 import {
   getRegionLength,
   positionView,
@@ -15,16 +16,25 @@ import {
 // Leaves room after the last clip, to place the playhead for a paste.
 const LENGTH_MARGIN_FACTOR = 1.1;
 
-/** The visible part of the timeline. It turns the page when the playhead runs out of it. */
-const useZoomedView = () => {
+const addMargin = (endFrame, sampleRate) =>
+  Math.round(Math.max(endFrame, sampleRate) * LENGTH_MARGIN_FACTOR);
+
+/**
+ * The visible part of the timeline, which is all of it while `zoomedView` is null. It starts fitted
+ * to `clips`, and turns the page when the playhead runs out of it.
+ */
+const useZoomedView = clips => {
   const sampleRate = useSelector(selectSampleRate);
   const endFrame = useSelector(selectEndFrame);
-  const [zoomedView, setZoomedView] = useState(null);
+  const [zoomedView, setZoomedView] = useState(() => {
+    const clipsEndFrame = getClipsEndFrame(clips);
+    return clipsEndFrame > 0 && clipsEndFrame < endFrame
+      ? {startFrame: 0, endFrame: addMargin(clipsEndFrame, sampleRate)}
+      : null;
+  });
   const wasPlayheadVisibleRef = useRef(true);
 
-  const maxFrame = Math.round(
-    Math.max(endFrame, sampleRate) * LENGTH_MARGIN_FACTOR,
-  );
+  const maxFrame = addMargin(endFrame, sampleRate);
   const frameCount = zoomedView
     ? Math.min(getRegionLength(zoomedView), maxFrame)
     : maxFrame;

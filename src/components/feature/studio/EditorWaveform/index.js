@@ -24,7 +24,7 @@ const EditorWaveform = ({track, selection, onSelect}) => {
   const dispatch = useDispatch();
   const loopRegion = useSelector(selectActiveLoopRegion);
   const [width, onLayout] = useLayoutWidth();
-  const zoom = useZoomedView();
+  const zoom = useZoomedView(track.clips);
   const {view, zoomBy} = zoom;
   const scale = createViewScale(view, width);
   const pinchedFrame = useGestureValue();

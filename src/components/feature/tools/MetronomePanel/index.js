@@ -39,7 +39,7 @@ const MetronomePanel = () => {
       {isTempoHeld && (
         <InlineNotice
           icon="repeat"
-          message="The click is keeping time with your loop. Stop the loop to change the tempo."
+          message="The tempo is held to your loop, so the click stays in time. Stop the loop to change it."
         />
       )}
       <Card style={styles.tempoCard}>
