@@ -1,6 +1,5 @@
+import {SAMPLE_RATES_HZ} from '../../src/domain/route';
 import {createSession} from './session';
-
-const SAMPLE_RATES_HZ = [44100, 48000];
 
 /** Keeps at most one session for each profile directory. */
 export const createSessionRegistry = () => {

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import {z} from 'zod';
 import {EFFECTS, getDefaultParams} from './effects';
 import {MIC_MODELS, micSettingsSchema} from './mics';
@@ -14,16 +15,7 @@ const createSlotSchema = ({id, params}) =>
   z.object({
     effectType: z.literal(id),
     bypass: z.boolean().default(false),
-    params: z
-      .strictObject(
-        Object.fromEntries(
-          Object.entries(params).map(([name, definition]) => [
-            name,
-            createParamSchema(definition),
-          ]),
-        ),
-      )
-      .prefault({}),
+    params: z.strictObject(mapValues(params, createParamSchema)).prefault({}),
   });
 
 const slotSchema = z.discriminatedUnion(

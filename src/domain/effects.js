@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import effects from '../resource/effects';
 
 export const EFFECTS = effects;
@@ -8,9 +9,4 @@ export const getEffect = effectType =>
   effects.find(effect => effect.id === effectType);
 
 export const getDefaultParams = effectType =>
-  Object.fromEntries(
-    Object.entries(getEffect(effectType).params).map(([name, definition]) => [
-      name,
-      definition.default,
-    ]),
-  );
+  mapValues(getEffect(effectType).params, definition => definition.default);

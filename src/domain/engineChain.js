@@ -1,8 +1,6 @@
 import {resolveEngineMic} from './mics';
-import {getNoteMask} from './music';
+import {MS_PER_MINUTE, getNoteMask} from './music';
 import {sortByProcessingOrder} from './processingOrder';
-
-const MS_PER_MINUTE = 60000;
 
 // Indexed by the delay's `sync` parameter, whose 0 is free time.
 const DELAY_SYNC_BEATS = [null, 1, 3 / 4, 1 / 2, 1 / 3, 1 / 4];

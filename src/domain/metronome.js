@@ -1,8 +1,8 @@
 import findLast from 'lodash/findLast';
+import {MS_PER_MINUTE} from './music';
 import {snapToStep} from './parameters';
 import {TEMPO} from './settings';
 
-const MS_PER_MINUTE = 60000;
 // Longer than a beat at the slowest tempo.
 const MAX_TAP_INTERVAL_MS = 2000;
 const MAX_TAP_COUNT = 6;

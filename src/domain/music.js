@@ -1,6 +1,7 @@
 import {Midi, Scale} from 'tonal';
 
 export const SEMITONES_PER_OCTAVE = 12;
+export const MS_PER_MINUTE = 60000;
 
 // Spelled as singers name keys. The index is the pitch class.
 // prettier-ignore

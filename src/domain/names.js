@@ -2,7 +2,7 @@ import deburr from 'lodash/deburr';
 import size from 'lodash/size';
 import {z} from 'zod';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 // Counts what a reader sees: an emoji sequence is one character, and a combining mark is none.
 const countCharacters = text => size(text.replace(/\p{M}/gu, ''));

@@ -6,7 +6,7 @@ import {areNamesEqual, nameSchema, normalizeSearchText} from './names';
 
 export const FAVORITE_SLOTS = [1, 2, 3, 4];
 
-export const USER_CATEGORY = 'My presets';
+const USER_CATEGORY = 'My presets';
 
 /** A preset is {id, name, isFactory, category, chain}. The first one loads on first run. */
 export const FACTORY_PRESETS = factoryPresets.map(

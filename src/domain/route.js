@@ -1,5 +1,8 @@
 // A route is as in docs/audio-interface.md, or null while no stream runs.
 
+/** The rates that a project can have, and that a shell asks its device for. */
+export const SAMPLE_RATES_HZ = [44100, 48000];
+
 // The delay that singers stop noticing, and the delay that disturbs their timing.
 const GOOD_LATENCY_MS = 15;
 const POOR_LATENCY_MS = 35;

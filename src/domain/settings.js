@@ -39,7 +39,7 @@ export const BEATS_PER_BAR = {
   step: 1,
 };
 
-const createRangeSchema = ({min, max, default: defaultValue}) =>
+export const createRangeSchema = ({min, max, default: defaultValue}) =>
   z.int().min(min).max(max).catch(defaultValue);
 
 const createIndexSchema = list => z.int().min(0).lt(list.length);

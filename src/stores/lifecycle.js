@@ -1,5 +1,6 @@
 import {addListener} from '@reduxjs/toolkit';
 import debounce from 'lodash/debounce';
+import {describeErrorCause} from '../domain/recorder/messages';
 import {appStopped, noticeShown} from './actions';
 
 const SAVE_DELAY_MS = 400;
@@ -51,6 +52,13 @@ export const saveOnChange =
 
 export const showError = (message, error) =>
   noticeShown({kind: 'error', message: `${message} (${error.message})`});
+
+/** As showError, but explains an error code of the recorder or the looper in the user's words. */
+export const showFailure = (message, error) =>
+  noticeShown({
+    kind: 'error',
+    message: `${message} ${describeErrorCause(error)}`,
+  });
 
 /** Runs `task`, showing `message` with the cause if it rejects. Resolves to whether it succeeded. */
 export const reportFailure = (message, task) => async dispatch => {

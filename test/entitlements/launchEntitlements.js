@@ -2,7 +2,7 @@ import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 import {createDevPurchases} from '../../dev/store';
 import {createDatabase} from '../../src/services/database';
-import {loadEntitlements} from '../../src/services/database/entitlementRepository';
+import {readEntitlements} from '../../src/services/database/entitlementRepository';
 import {createPurchasesService} from '../../src/services/purchases';
 import {appStopped, noticeShown} from '../../src/stores/actions';
 import entitlements, {
@@ -99,7 +99,7 @@ export const launchEntitlements = async prepare => {
     subscriptions: [],
     getState: () => store.getState(),
     getStatus: productId => selectProductStatus(store.getState(), productId),
-    loadSavedRows: () => loadEntitlements(database),
+    loadSavedRows: () => readEntitlements(database),
     setDatabaseReadOnly: isReadOnly =>
       database.run(`PRAGMA query_only = ${isReadOnly}`),
     buy: runAndFlush(productId => store.dispatch(buyProduct(productId))),

@@ -38,7 +38,7 @@ const selectUserData = state => ({
 });
 
 /** Ends every fault, stops all sound, and waits until the app is idle with its microphone open. */
-const bringToRest = async session => {
+const stopAndWaitUntilIdle = async session => {
   const {phone, dispatch, advanceUntil, pendingActions} = session;
   session.setDiskFull(false);
   phone.hardware.setFreeBytes(null);
@@ -60,7 +60,7 @@ const bringToRest = async session => {
 /** The system ends an idle app in the background, and the next launch is offline. */
 export const restartAndCheckData = async session => {
   const {phone} = session;
-  await bringToRest(session);
+  await stopAndWaitUntilIdle(session);
   await phone.setForeground(false);
   await phone.services.database.open();
   const expectedData = selectUserData(session.getState());

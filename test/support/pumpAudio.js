@@ -5,7 +5,7 @@ import {waitUntil} from './waitUntil';
 const STEP_FRAMES = 8192;
 
 /** Resolves when the core's playback buffer is full and its takes are nearly all on disk. */
-export const waitForDiskThreads = audio =>
+const waitForDiskThreads = audio =>
   waitUntil(async () => {
     const {unrenderedBlockCount, unwrittenFrameCount} =
       await audio.getTransportBacklog();

@@ -1,10 +1,11 @@
+import {SAMPLE_RATES_HZ} from '../../../src/domain/route';
 import {QUANTUM_FRAMES} from '../../public/audio/jitterBuffer';
 import {getShellSocketUrl} from '../serverUrl';
 import {startInputFeed} from './inputFeed';
 
 const createContext = () => {
   const context = new AudioContext({latencyHint: 0});
-  if ([44100, 48000].includes(context.sampleRate)) {
+  if (SAMPLE_RATES_HZ.includes(context.sampleRate)) {
     return context;
   }
   context.close();

@@ -1,16 +1,17 @@
 import {View} from 'react-native';
 import {Chip, Slider} from '../../../src/components/common';
+import {
+  CONTROL_CHANGE,
+  MAX_MIDI_VALUE,
+  NOTE_OFF,
+  NOTE_ON,
+  PROGRAM_CHANGE,
+} from '../../../src/domain/midi/parser';
 import {panelSettings, useValues} from '../../browser/state';
 import styles from '../style';
 import NumberSetting from './NumberSetting';
 
-const NOTE_OFF = 0x80;
-const NOTE_ON = 0x90;
-const CONTROL_CHANGE = 0xb0;
-const PROGRAM_CHANGE = 0xc0;
-const MAX_VALUE = 127;
-
-const EXPRESSION = {label: 'Expression', min: 0, max: MAX_VALUE, step: 1};
+const EXPRESSION = {label: 'Expression', min: 0, max: MAX_MIDI_VALUE, step: 1};
 
 const PedalSwitch = ({title, numberName, numberLabel, ...props}) => (
   <View style={styles.pedalCell}>
@@ -29,7 +30,7 @@ const Pedal = ({sendBytes}) => {
     sendBytes([status + settings.pedalChannel - 1, ...data]);
 
   const createHoldHandlers = (pressStatus, releaseStatus, number) => ({
-    onPressIn: () => sendMessage(pressStatus, number, MAX_VALUE),
+    onPressIn: () => sendMessage(pressStatus, number, MAX_MIDI_VALUE),
     onPressOut: () => sendMessage(releaseStatus, number, 0),
   });
 
@@ -39,7 +40,7 @@ const Pedal = ({sendBytes}) => {
     sendMessage(
       CONTROL_CHANGE,
       settings.latchingNumber,
-      isLatched ? MAX_VALUE : 0,
+      isLatched ? MAX_MIDI_VALUE : 0,
     );
   };
 
@@ -73,7 +74,7 @@ const Pedal = ({sendBytes}) => {
           numberName="triggerNumber"
           numberLabel="CC"
           onPress={() =>
-            sendMessage(CONTROL_CHANGE, settings.triggerNumber, MAX_VALUE)
+            sendMessage(CONTROL_CHANGE, settings.triggerNumber, MAX_MIDI_VALUE)
           }
         />
         <PedalSwitch

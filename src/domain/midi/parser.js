@@ -1,9 +1,9 @@
 export const MAX_MIDI_VALUE = 127;
 
-const NOTE_OFF = 0x80;
-const NOTE_ON = 0x90;
-const CONTROL_CHANGE = 0xb0;
-const PROGRAM_CHANGE = 0xc0;
+export const NOTE_OFF = 0x80;
+export const NOTE_ON = 0x90;
+export const CONTROL_CHANGE = 0xb0;
+export const PROGRAM_CHANGE = 0xc0;
 const CHANNEL_PRESSURE = 0xd0;
 const FIRST_SYSTEM_STATUS = 0xf0;
 const FIRST_REAL_TIME_STATUS = 0xf8;

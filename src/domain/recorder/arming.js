@@ -19,11 +19,11 @@ export const assignInputChannels = (
   const chosenChannels = armedTracks.map(track =>
     claimChannel(track.inputChannelIndex),
   );
-  return armedTracks.map((track, position) => ({
+  return armedTracks.map((track, armedIndex) => ({
     trackId: track.id,
     trackIndex: track.index,
     channelIndex:
-      chosenChannels[position] ??
+      chosenChannels[armedIndex] ??
       claimChannel(defaultChannelIndex) ??
       claimChannel(Math.min(...freeChannels)),
   }));

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {chainSchema} from '../chain';
 import {SOURCE_MICS} from '../mics';
 import {nameSchema} from '../names';
+import {SAMPLE_RATES_HZ} from '../route';
 import {settingsSchema} from '../settings';
 import {MAX_TRACK_COUNT} from './project';
 
@@ -32,7 +33,7 @@ export const projectSchema = z.object({
   id: idSchema,
   name: nameSchema.catch('Untitled'),
   bpm: settingsSchema.shape.metronomeBpm,
-  sampleRate: z.literal([44100, 48000]).catch(48000),
+  sampleRate: z.literal(SAMPLE_RATES_HZ).catch(48000),
   loopRegion: regionSchema,
   isLoopEnabled: flagSchema,
   punchRegion: regionSchema,

@@ -1,4 +1,4 @@
-export const loadEntitlements = async database => {
+export const readEntitlements = async database => {
   const records = await database.query('SELECT * FROM entitlements', []);
   return records.map(record => ({
     ...record,
@@ -8,7 +8,7 @@ export const loadEntitlements = async database => {
   }));
 };
 
-export const saveEntitlements = (database, rows) =>
+export const writeEntitlements = (database, rows) =>
   database.runTransaction(async ({run}) => {
     for (const row of rows) {
       await run(

@@ -12,7 +12,7 @@ import {createCodedError} from '../../utils/errors';
 export const STORE_TIMEOUT_MS = 10000;
 
 /** Rejects after STORE_TIMEOUT_MS. The work behind `promise` continues. */
-const limitDuration = promise =>
+const applyTimeout = promise =>
   new Promise((resolve, reject) => {
     const timeoutId = setTimeout(() => {
       const message = `No response within ${STORE_TIMEOUT_MS} ms`;
@@ -45,13 +45,13 @@ export const createPurchasesService = (
   };
 
   const fetchProducts = productIds =>
-    limitDuration(
+    applyTimeout(
       requireNetwork().then(() => nativeModule.getProducts(productIds)),
     );
 
   const checkRecord = async () => {
     const sequence = ++lastSequence;
-    const recordStatus = await limitDuration(
+    const recordStatus = await applyTimeout(
       nativeModule.readSiblingRecord(MIC_APP_ID, MAX_RECORD_BYTES),
     ).then(
       ({status, text}) =>
@@ -74,7 +74,7 @@ export const createPurchasesService = (
     return purchases;
   };
 
-  const checkStore = () => limitDuration(queryStore('quietCheck'));
+  const checkStore = () => applyTimeout(queryStore('quietCheck'));
 
   const syncStore = async () => {
     // syncPurchases can wait on a sign-in sheet, so it has no timeout. These two calls show first
@@ -82,7 +82,7 @@ export const createPurchasesService = (
     await requireNetwork();
     await Promise.all([fetchProducts(ALL_PRODUCT_IDS), checkStore()]);
     await nativeModule.syncPurchases();
-    await limitDuration(queryStore('restore'));
+    await applyTimeout(queryStore('restore'));
     await requireNetwork();
   };
 

@@ -62,7 +62,7 @@ export const launchRecorder = async phoneToUse => {
     waitForTakeEnd,
     startTake,
     stopTake,
-    getTrack: (position = 0) => getProject().tracks[position],
+    getTrack: (index = 0) => getProject().tracks[index],
     getLastMessage: () => app.notices.at(-1)?.message,
     listFileNames: () => fs.readdirSync(resolvePath(RECORDER_DIRECTORY)),
     readFile: relativePath =>

@@ -58,8 +58,8 @@ test('acceptance 5: two armed tracks each record their own channel for 10 s', as
 
   await app.recordTake(channels);
 
-  channels.forEach((channel, position) => {
-    const {clips} = app.getTrack(position);
+  channels.forEach((channel, index) => {
+    const {clips} = app.getTrack(index);
     expect(clips).toMatchObject([
       {startSample: 0, lengthSamples: countFrames(10)},
     ]);

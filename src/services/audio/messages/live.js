@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import {
   concatMessages,
   createMicSlot,
@@ -10,13 +11,13 @@ const SLOT_METER_FIELD_COUNT = 4;
 const encodeFlag = ({isEnabled}) => ({numbers: [Number(isEnabled)]});
 
 const decodeSlotMeters = numbers =>
-  Array.from(
-    {length: numbers.length / SLOT_METER_FIELD_COUNT},
-    (_, slotIndex) => {
-      const [inputPitchHz, outputPitchHz, gainReductionDb, sweepHz] =
-        numbers.slice(slotIndex * SLOT_METER_FIELD_COUNT);
-      return {inputPitchHz, outputPitchHz, gainReductionDb, sweepHz};
-    },
+  chunk(numbers, SLOT_METER_FIELD_COUNT).map(
+    ([inputPitchHz, outputPitchHz, gainReductionDb, sweepHz]) => ({
+      inputPitchHz,
+      outputPitchHz,
+      gainReductionDb,
+      sweepHz,
+    }),
   );
 
 export const commands = {

@@ -3,7 +3,6 @@ import {getDefaultSourceMicId} from '../../../domain/mics';
 import {
   getRouteKey,
   getRouteLatencyMs,
-  isBluetoothRoute,
   isSpeakerRoute,
 } from '../../../domain/route';
 
@@ -24,14 +23,10 @@ export const selectIsMicrophoneDenied = state =>
 export const selectIsSpeakerOutput = state =>
   isSpeakerRoute(selectRoute(state));
 
-export const selectIsBluetoothOutput = state =>
-  isBluetoothRoute(selectRoute(state));
-
 export const selectIsMonitoring = state =>
   state.settings.monitorOn && selectHasInput(state);
 
-export const selectRouteLatencyMs = state =>
-  getRouteLatencyMs(selectRoute(state));
+const selectRouteLatencyMs = state => getRouteLatencyMs(selectRoute(state));
 
 export const selectManualOffsetMs = state =>
   state.settings.recordingOffsetsMs[getRouteKey(selectRoute(state))] ?? 0;

@@ -1,8 +1,8 @@
 import {listPublishedProductIds} from '../../../domain/entitlements/access';
 import {getProduct, PRODUCT_IDS} from '../../../domain/products';
 import {
-  loadEntitlements,
-  saveEntitlements,
+  readEntitlements,
+  writeEntitlements,
 } from '../../../services/database/entitlementRepository';
 import {noticeShown} from '../../actions';
 import {addCleanup, reportFailure} from '../../lifecycle';
@@ -44,7 +44,7 @@ const saveAndAcknowledge =
   (rows, reportedPurchases = []) =>
   async (dispatch, getState, {database, purchases}) => {
     try {
-      await saveEntitlements(database, rows);
+      await writeEntitlements(database, rows);
     } catch {
       dispatch(noticeShown(SAVE_ERROR_NOTICE));
       return;
@@ -83,7 +83,7 @@ export const startEntitlements =
     await dispatch(
       reportFailure(
         'Your saved unlocks could not be read. They return when the store is reached.',
-        async () => dispatch(cacheLoaded(await loadEntitlements(database))),
+        async () => dispatch(cacheLoaded(await readEntitlements(database))),
       ),
     );
     dispatch(

@@ -1,6 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {createSerialQueue} from '../../../utils/createSerialQueue';
-import {showFailure} from '../recorder/actionQueue';
+import {showFailure} from '../../lifecycle';
 
 // Keyed by the store's getState.
 const getLooperQueue = weakMapMemoize(createSerialQueue);

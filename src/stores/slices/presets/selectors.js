@@ -19,7 +19,7 @@ export const selectPresets = createSelector(
   ],
 );
 
-export const selectPresetsById = createSelector([selectPresets], presets =>
+const selectPresetsById = createSelector([selectPresets], presets =>
   keyBy(presets, 'id'),
 );
 

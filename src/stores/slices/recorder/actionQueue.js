@@ -1,19 +1,12 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {describeErrorCause} from '../../../domain/recorder/messages';
 import {createSerialQueue} from '../../../utils/createSerialQueue';
 import {createCodedError} from '../../../utils/errors';
-import {noticeShown} from '../../actions';
+import {showFailure} from '../../lifecycle';
 import {selectIsRecording, selectTrack} from './selectors';
 import {saveProject} from './storage';
 
 // One queue for each store, whose getState is the key.
 const getQueue = weakMapMemoize(() => createSerialQueue());
-
-export const showFailure = (failureMessage, error) =>
-  noticeShown({
-    kind: 'error',
-    message: `${failureMessage} ${describeErrorCause(error)}`,
-  });
 
 const runAndReport = async (dispatch, failureMessage, action) => {
   try {

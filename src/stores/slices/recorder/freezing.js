@@ -9,8 +9,7 @@ import {getClipsEndFrame} from '../../../domain/recorder/clips';
 import {runFreezeJob} from '../../../services/audio/jobs';
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {createSerialQueue} from '../../../utils/createSerialQueue';
-import {addCleanup, observeState} from '../../lifecycle';
-import {showFailure} from './actionQueue';
+import {addCleanup, observeState, showFailure} from '../../lifecycle';
 import {resolveClipPaths, selectTrackEngineChain} from './engineSelectors';
 import {runTrackedJob} from './runTrackedJob';
 import {
@@ -70,16 +69,16 @@ const selectOutdatedTrackId = state =>
         createChainKey(selectTrackEngineChain(state, track.id)),
   )?.id;
 
-/** Returns what must stay the same for the track at `trackIndex` to be at rest, or null. */
-const selectRestingSource = (state, trackIndex) => {
+/** Returns what must stay the same for the track at `trackIndex` to be idle, or null. */
+const selectIdleSource = (state, trackIndex) => {
   const track = selectTracks(state).find(({index}) => index === trackIndex);
-  const isResting =
+  const isIdle =
     track &&
     hasClips(track) &&
     hasProcessing(track.chain) &&
     track.id !== state.recorder.editingTrackId &&
     !selectIsRecording(state);
-  return isResting
+  return isIdle
     ? {
         trackId: track.id,
         clips: track.clips,
@@ -88,21 +87,21 @@ const selectRestingSource = (state, trackIndex) => {
     : null;
 };
 
-const freezeIfResting =
+const freezeIfIdle =
   (trackIndex, source) =>
   async (dispatch, getState, {files}) => {
     const requiredBytes =
       RESERVED_BYTES + getClipsEndFrame(source.clips) * FROZEN_BYTES_PER_FRAME;
     if (
       (await files.getFreeBytes()) >= requiredBytes &&
-      shallowEqual(source, selectRestingSource(getState(), trackIndex)) &&
+      shallowEqual(source, selectIdleSource(getState(), trackIndex)) &&
       !selectTrack(getState(), source.trackId).frozen
     ) {
       await dispatch(freezeTrack(source.trackId));
     }
   };
 
-/** Freezes each track that has rested, one at a time, and unfreezes those whose file is outdated. */
+/** Freezes each track that has been idle, one at a time, and unfreezes those whose file is outdated. */
 export const manageFreezing = () => dispatch => {
   dispatch(
     observeState(
@@ -118,15 +117,14 @@ export const manageFreezing = () => dispatch => {
       clearTimeout(timer);
       if (source) {
         timer = setTimeout(
-          () =>
-            enqueueTask(() => dispatch(freezeIfResting(trackIndex, source))),
+          () => enqueueTask(() => dispatch(freezeIfIdle(trackIndex, source))),
           AUTO_FREEZE_DELAY_MS,
         );
       }
     };
     dispatch(
       observeState(
-        state => selectRestingSource(state, trackIndex),
+        state => selectIdleSource(state, trackIndex),
         restartTimer,
         shallowEqual,
       ),

@@ -16,16 +16,11 @@ import {
 } from '../../../services/database/projectRepository';
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {noticeShown} from '../../actions';
-import {reportFailure} from '../../lifecycle';
+import {reportFailure, showFailure} from '../../lifecycle';
 import {selectRoute} from '../audio/selectors';
 import {settingsChanged} from '../settings';
 import {selectTempoBpm} from '../tools/selectors';
-import {
-  queueAction,
-  queueIdleAction,
-  queueSave,
-  showFailure,
-} from './actionQueue';
+import {queueAction, queueIdleAction, queueSave} from './actionQueue';
 import {stopPlayback} from './playback';
 import {selectProject} from './selectors';
 import {cleanUpFiles, saveProject} from './storage';

@@ -24,7 +24,7 @@ const sendProject = (audio, project, previous) => {
   }
   return Promise.all([
     ...project.tracks
-      .filter((track, position) => !isEqual(track, previous.tracks[position]))
+      .filter((track, listIndex) => !isEqual(track, previous.tracks[listIndex]))
       .map(track => audio.setTrackMix({...track, trackIndex: track.index})),
     !isEqual(project.backingTrack, previous.backingTrack) &&
       audio.setBackingVolume(project.backingTrack),

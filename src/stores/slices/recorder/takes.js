@@ -8,7 +8,7 @@ import {hasClips} from '../../../domain/recorder/project';
 import {runRepairJob} from '../../../services/audio/jobs';
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {noticeShown} from '../../actions';
-import {showFailure} from './actionQueue';
+import {showFailure} from '../../lifecycle';
 import {applyClipEdits} from './editThunks';
 import {selectProject} from './selectors';
 import {listTakeFilePaths} from './storage';

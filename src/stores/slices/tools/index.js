@@ -1,14 +1,11 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {CLICK_VOLUME} from '../../../domain/metronome';
+import {createRangeSchema} from '../../../domain/settings';
 import {warmUpSettingsSchema} from '../../../domain/warmUps';
 
 export const storedToolsSchema = z.object({
-  clickVolume: z
-    .int()
-    .min(CLICK_VOLUME.min)
-    .max(CLICK_VOLUME.max)
-    .catch(CLICK_VOLUME.default),
+  clickVolume: createRangeSchema(CLICK_VOLUME),
   warmUpSettings: warmUpSettingsSchema.catch(warmUpSettingsSchema.parse({})),
 });
 
