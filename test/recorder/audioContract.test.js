@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {createEngineChain} from '../../dev/addon/offlineCore';
@@ -16,6 +15,7 @@ import {
 import {createAudioStandIn} from '../standIns/audio';
 import {pumpAudio} from '../support/pumpAudio';
 import {createSine} from '../support/signals';
+import {createTemporaryDirectory} from '../support/temporaryDirectories';
 import {createClip, createProject, createTrack} from './support/project';
 
 const STREAM_OPTIONS = {
@@ -39,7 +39,7 @@ describe.each([
   let audio;
 
   beforeEach(async () => {
-    directory = fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-'));
+    directory = createTemporaryDirectory();
     soundCard = createManualSoundCard({sampleRateHz});
     host = createShell({directory, soundCard});
     audio = createAudioService(host.shell);

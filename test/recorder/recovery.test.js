@@ -7,9 +7,9 @@ import {countFrames, createNoise} from '../support/signals';
 import {createClip} from './support/project';
 import {createRecorder, readTake} from './support/recorder';
 
-const TAKE_SECONDS = 5;
+const TAKE_SEC = 5;
 
-const noise = createNoise({seconds: TAKE_SECONDS});
+const noise = createNoise({seconds: TAKE_SEC});
 
 let recorder;
 let filePath;
@@ -26,7 +26,7 @@ const recordUntilMessage = async (messageName, {shellPrefix = ''} = {}) => {
     'sucrase/register/js',
     require.resolve('./support/recordingProcess'),
     filePath,
-    TAKE_SECONDS,
+    TAKE_SEC,
   ];
   const child = spawn(
     'sh',
@@ -51,7 +51,7 @@ test('a take survives a kill, less than 1 s short', async () => {
 
   const {frameCount} = await runRepairJob(recorder.audio, {filePath});
 
-  expect(frameCount).toBeGreaterThan(countFrames(TAKE_SECONDS - 1));
+  expect(frameCount).toBeGreaterThan(countFrames(TAKE_SEC - 1));
   expect(
     measureMaxDifference(readTake({filePath}), noise.subarray(0, frameCount)),
   ).toBe(0);

@@ -14,7 +14,7 @@ import {
   getDatabasePath,
   getFixtureDirectory,
   installFixture,
-} from './fixtures';
+} from './support/fixtures';
 
 const VERSION = '1.0.0';
 const FIXTURE_DIRECTORY = getFixtureDirectory(VERSION);

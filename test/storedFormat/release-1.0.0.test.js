@@ -24,7 +24,7 @@ import {launchStore} from '../support/launchStore';
 import {measureToneDb} from '../support/measurements';
 import {createSilence, sliceSeconds} from '../support/signals';
 import {waitUntil} from '../support/waitUntil';
-import {installFixture} from './fixtures';
+import {installFixture} from './support/fixtures';
 
 // Every later release must pass these on the same fixture. Each tone was recorded at -20 dB.
 

@@ -27,12 +27,9 @@ import {addTrack} from '../../src/stores/slices/recorder/trackThunks';
 import {settingsChanged} from '../../src/stores/slices/settings';
 import {toolsChanged} from '../../src/stores/slices/tools';
 import {convertPathToFileUri} from '../../src/utils/fileUri';
-import {launchLooper} from '../looper/launchLooper';
-import {
-  createRegionSec,
-  launchRecorder,
-} from '../stores/recorder/launchRecorder';
+import {launchLooper} from '../support/launchLooper';
 import {createTestPhone} from '../support/createTestPhone';
+import {createRegionSec, launchRecorder} from '../support/launchRecorder';
 import {launchStore} from '../support/launchStore';
 import {createSine} from '../support/signals';
 import {
@@ -41,7 +38,7 @@ import {
   DOCUMENTS_DIRECTORY_NAME,
   getFixtureDirectory,
   SETTINGS_FILE_NAME,
-} from './fixtures';
+} from './support/fixtures';
 
 // Not part of `npm test`. docs/storage.md gives the command, which is run once for a release.
 

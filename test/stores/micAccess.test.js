@@ -10,10 +10,10 @@ import {
 } from '../../src/stores/slices/presets/thunks';
 import {freezeTrack} from '../../src/stores/slices/recorder/freezing';
 import {settingsChanged} from '../../src/stores/slices/settings';
+import {launchRecorder} from '../support/launchRecorder';
 import {measureMaxDifference, measureRmsDb} from '../support/measurements';
 import {concatSignals, createSine, sliceSeconds} from '../support/signals';
 import {waitUntil} from '../support/waitUntil';
-import {launchRecorder} from './recorder/launchRecorder';
 
 const TELEPHONE_CHAIN = chainSchema.parse({
   slots: [],

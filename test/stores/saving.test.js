@@ -3,7 +3,7 @@ import {laneChanged} from '../../src/stores/slices/looper';
 import {trackChanged} from '../../src/stores/slices/recorder';
 import {selectTracks} from '../../src/stores/slices/recorder/selectors';
 import {settingsChanged} from '../../src/stores/slices/settings';
-import {launchLooper, launchUnlockedLooper} from '../looper/launchLooper';
+import {launchLooper, launchUnlockedLooper} from '../support/launchLooper';
 import {launchStore} from '../support/launchStore';
 import {createSine} from '../support/signals';
 import {waitUntil} from '../support/waitUntil';

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import {runRandomSession} from './runRandomSession';
+import {runRandomSession} from './support/runRandomSession';
 
 const FIRST_SEED = Number(process.env.STRESS_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.STRESS_SEED_COUNT ?? 6);

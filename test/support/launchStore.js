@@ -1,6 +1,8 @@
 import {addListener} from '@reduxjs/toolkit';
+import {chainSchema} from '../../src/domain/chain';
+import {resolveDocumentPath} from '../../src/services/documentFiles';
 import {createAppStore} from '../../src/stores';
-import {noticeShown} from '../../src/stores/actions';
+import {noticeShown, presetLoaded} from '../../src/stores/actions';
 import {createTestPhone} from './createTestPhone';
 import {waitUntil} from './waitUntil';
 
@@ -24,5 +26,12 @@ export const launchStore = async (phone = createTestPhone()) => {
     stop,
     dispatch: store.dispatch,
     getState: store.getState,
+    getLastMessage: () => notices.at(-1)?.message,
+    resolvePath: relativePath =>
+      resolveDocumentPath(phone.services.files, relativePath),
+    loadChain: slots =>
+      store.dispatch(
+        presetLoaded({presetId: null, chain: chainSchema.parse({slots})}),
+      ),
   };
 };

@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import uniqueId from 'lodash/uniqueId';
 import {
@@ -10,6 +9,7 @@ import {readWavFile, writeWavFile} from '../../../dev/render/wavFile';
 import {runExportJob, runFreezeJob} from '../../../src/services/audio/jobs';
 import {pumpAudio} from '../../support/pumpAudio';
 import {createSilence} from '../../support/signals';
+import {createTemporaryDirectory} from '../../support/temporaryDirectories';
 import {waitUntil} from '../../support/waitUntil';
 import {createClip, createTrack} from './project';
 
@@ -19,7 +19,7 @@ const POLL_INTERVAL_MS = 2;
 export const createRecorder = ({sampleRateHz} = {}) => {
   const core = createOfflineCore({sampleRateHz});
   const {audio, engine} = core;
-  const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-'));
+  const directory = createTemporaryDirectory();
   const events = [];
   const pollEvents = () => events.push(...core.pollEvents());
   const pollTimer = setInterval(pollEvents, POLL_INTERVAL_MS);

@@ -27,6 +27,7 @@ import {
 import {createFilePath} from '../../../src/stores/slices/recorder/storage';
 import {togglePlayback} from '../../../src/stores/slices/recorder/transportThunks';
 import {convertPathToFileUri} from '../../../src/utils/fileUri';
+import {createRegionSec, launchRecorder} from '../../support/launchRecorder';
 import {measureToneDb} from '../../support/measurements';
 import {
   countFrames,
@@ -35,7 +36,6 @@ import {
   sliceSeconds,
 } from '../../support/signals';
 import {waitUntil} from '../../support/waitUntil';
-import {createRegionSec, launchRecorder} from './launchRecorder';
 
 const VOICE_HZ = 440;
 const GUITAR_HZ = 1000;

@@ -15,6 +15,10 @@ import {createProject} from '../../../src/stores/slices/recorder/projectThunks';
 import {selectPositionFrame} from '../../../src/stores/slices/recorder/selectors';
 import {addTrack} from '../../../src/stores/slices/recorder/trackThunks';
 import {
+  createRegionSec,
+  launchUnlockedRecorder,
+} from '../../support/launchRecorder';
+import {
   convertDbToGain,
   convertGainToDb,
   measureMaxDifference,
@@ -27,7 +31,6 @@ import {
   createSine,
   sliceSeconds,
 } from '../../support/signals';
-import {createRegionSec, launchUnlockedRecorder} from './launchRecorder';
 
 const noise = createNoise({seconds: 3});
 

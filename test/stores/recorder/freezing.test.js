@@ -11,14 +11,14 @@ import {
   AUTO_FREEZE_DELAY_MS,
   freezeTrack,
 } from '../../../src/stores/slices/recorder/freezing';
-import {measureMaxDifference} from '../../support/measurements';
-import {countFrames, createSine} from '../../support/signals';
-import {waitUntil} from '../../support/waitUntil';
 import {
   createRegionSec,
   launchRecorder,
   launchUnlockedRecorder,
-} from './launchRecorder';
+} from '../../support/launchRecorder';
+import {measureMaxDifference} from '../../support/measurements';
+import {countFrames, createSine} from '../../support/signals';
+import {waitUntil} from '../../support/waitUntil';
 
 let app;
 let trackId;

@@ -26,6 +26,11 @@ import {
 } from '../../../src/stores/slices/settings';
 import {createTestPhone} from '../../support/createTestPhone';
 import {
+  createRegionSec,
+  launchRecorder,
+  launchUnlockedRecorder,
+} from '../../support/launchRecorder';
+import {
   measureMaxDifference,
   measureMaxSecondDifference,
 } from '../../support/measurements';
@@ -39,11 +44,6 @@ import {
   sliceSeconds,
 } from '../../support/signals';
 import {waitUntil} from '../../support/waitUntil';
-import {
-  createRegionSec,
-  launchRecorder,
-  launchUnlockedRecorder,
-} from './launchRecorder';
 
 const launchWithTwoArmedTracks = async () => {
   const app = await launchUnlockedRecorder({accessoryIds: ['usbInterface']});

@@ -19,9 +19,9 @@ import {
 } from '../../../src/stores/slices/recorder/projectThunks';
 import {selectMissingFilePaths} from '../../../src/stores/slices/recorder/selectors';
 import {cleanUpFiles} from '../../../src/stores/slices/recorder/storage';
+import {createRegionSec, launchRecorder} from '../../support/launchRecorder';
 import {measureMaxDifference} from '../../support/measurements';
 import {countFrames, createNoise, sliceSeconds} from '../../support/signals';
-import {createRegionSec, launchRecorder} from './launchRecorder';
 
 let app;
 beforeEach(async () => {

@@ -2,14 +2,21 @@ import {
   selectBackgroundMode,
   selectHasInput,
   selectRoute,
-} from '../../src/stores/slices/audio/selectors';
-import {advanceLane} from '../../src/stores/slices/looper/thunks';
-import {settingsChanged} from '../../src/stores/slices/settings';
-import {measureMaxSecondDifference, measurePeak} from '../support/measurements';
-import {countFrames, createSine} from '../support/signals';
-import {waitUntil} from '../support/waitUntil';
-import {launchLooper, launchUnlockedLooper} from './launchLooper';
-import {convertToFrames, createImpulses, findOnsetFrames} from './onsets';
+} from '../../../src/stores/slices/audio/selectors';
+import {advanceLane} from '../../../src/stores/slices/looper/thunks';
+import {settingsChanged} from '../../../src/stores/slices/settings';
+import {launchLooper, launchUnlockedLooper} from '../../support/launchLooper';
+import {
+  measureMaxSecondDifference,
+  measurePeak,
+} from '../../support/measurements';
+import {
+  convertToFrames,
+  createImpulses,
+  findOnsetFrames,
+} from '../../support/onsets';
+import {countFrames, createSine} from '../../support/signals';
+import {waitUntil} from '../../support/waitUntil';
 
 describe.each([
   ['unplugged', hardware => hardware.setAccessoryPlugged('headphones', false)],

@@ -1,4 +1,4 @@
-import {laneChanged} from '../../src/stores/slices/looper';
+import {laneChanged} from '../../../src/stores/slices/looper';
 import {
   advanceLane,
   clearAllLanes,
@@ -8,24 +8,28 @@ import {
   toggleLaneRecording,
   toggleLooperPlayback,
   undoLane,
-} from '../../src/stores/slices/looper/thunks';
-import {settingsChanged} from '../../src/stores/slices/settings';
-import {toggleMetronome} from '../../src/stores/slices/tools/thunks';
+} from '../../../src/stores/slices/looper/thunks';
+import {settingsChanged} from '../../../src/stores/slices/settings';
+import {toggleMetronome} from '../../../src/stores/slices/tools/thunks';
+import {launchUnlockedLooper} from '../../support/launchLooper';
 import {
   measureMaxDifference,
   measureMaxSecondDifference,
   measurePeak,
   measureToneDb,
-} from '../support/measurements';
+} from '../../support/measurements';
+import {
+  convertToFrames,
+  createImpulses,
+  findOnsetFrames,
+} from '../../support/onsets';
 import {
   concatSignals,
   countFrames,
   createSilence,
   createSine,
   sliceSeconds,
-} from '../support/signals';
-import {launchUnlockedLooper} from './launchLooper';
-import {convertToFrames, createImpulses, findOnsetFrames} from './onsets';
+} from '../../support/signals';
 
 let app;
 

@@ -3,18 +3,18 @@ import path from 'node:path';
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
-import {listClipFilePaths} from '../../src/domain/recorder/project';
+import {listClipFilePaths} from '../../../src/domain/recorder/project';
 import {
   selectBackgroundMode,
   selectHasInput,
-} from '../../src/stores/slices/audio/selectors';
-import {selectAccess} from '../../src/stores/slices/entitlements';
-import {selectStoredLanes} from '../../src/stores/slices/looper/selectors';
-import {stopLooper} from '../../src/stores/slices/looper/thunks';
-import {selectProject} from '../../src/stores/slices/recorder/selectors';
-import {stopTransport} from '../../src/stores/slices/recorder/transportThunks';
-import {settingsChanged} from '../../src/stores/slices/settings';
-import {stopTools} from '../../src/stores/slices/tools/thunks';
+} from '../../../src/stores/slices/audio/selectors';
+import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {selectStoredLanes} from '../../../src/stores/slices/looper/selectors';
+import {stopLooper} from '../../../src/stores/slices/looper/thunks';
+import {selectProject} from '../../../src/stores/slices/recorder/selectors';
+import {stopTransport} from '../../../src/stores/slices/recorder/transportThunks';
+import {settingsChanged} from '../../../src/stores/slices/settings';
+import {stopTools} from '../../../src/stores/slices/tools/thunks';
 import {expectNoErrors} from './invariants';
 
 // More than a header and the one write that the header may not count yet.

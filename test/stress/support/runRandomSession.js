@@ -1,6 +1,6 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import fc from 'fast-check';
-import {selectTracks} from '../../src/stores/slices/recorder/selectors';
+import {selectTracks} from '../../../src/stores/slices/recorder/selectors';
 import {ACTIONS} from './actions';
 import {createSession} from './createSession';
 import {expectFileForEveryRow, expectNoErrors} from './invariants';

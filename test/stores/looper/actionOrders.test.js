@@ -1,10 +1,13 @@
 import fc from 'fast-check';
-import {selectBackgroundMode} from '../../src/stores/slices/audio/selectors';
-import * as looperThunks from '../../src/stores/slices/looper/thunks';
-import {stopTools, toggleMetronome} from '../../src/stores/slices/tools/thunks';
-import {measureMaxDifference} from '../support/measurements';
-import {createNoise} from '../support/signals';
-import {launchLooper, launchUnlockedLooper} from './launchLooper';
+import {selectBackgroundMode} from '../../../src/stores/slices/audio/selectors';
+import * as looperThunks from '../../../src/stores/slices/looper/thunks';
+import {
+  stopTools,
+  toggleMetronome,
+} from '../../../src/stores/slices/tools/thunks';
+import {launchLooper, launchUnlockedLooper} from '../../support/launchLooper';
+import {measureMaxDifference} from '../../support/measurements';
+import {createNoise} from '../../support/signals';
 
 const ACTIONS = {...looperThunks, toggleMetronome};
 

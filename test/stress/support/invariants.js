@@ -1,8 +1,8 @@
 import fs from 'node:fs';
-import {EFFECTS} from '../../src/domain/effects';
-import {resolveDocumentPath} from '../../src/services/documentFiles';
-import {selectAccess} from '../../src/stores/slices/entitlements';
-import {selectRecorderAccess} from '../../src/stores/slices/recorder/selectors';
+import {EFFECTS} from '../../../src/domain/effects';
+import {resolveDocumentPath} from '../../../src/services/documentFiles';
+import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {selectRecorderAccess} from '../../../src/stores/slices/recorder/selectors';
 
 export const WRITE_ERROR_MESSAGE = 'database or disk is full';
 

@@ -1,46 +1,46 @@
 import path from 'node:path';
 import xor from 'lodash/xor';
-import {writeWavFile} from '../../dev/render/wavFile';
-import {EFFECTS} from '../../src/domain/effects';
-import {MIC_MODELS} from '../../src/domain/mics';
-import {MIDI_TARGET_GROUPS} from '../../src/domain/midi/targets';
-import {ALL_PRODUCT_IDS} from '../../src/domain/products';
-import {hasClips} from '../../src/domain/recorder/project';
-import {BUFFER_FRAME_COUNTS} from '../../src/domain/settings';
-import {chainEdited} from '../../src/stores/actions';
+import {writeWavFile} from '../../../dev/render/wavFile';
+import {EFFECTS} from '../../../src/domain/effects';
+import {MIC_MODELS} from '../../../src/domain/mics';
+import {MIDI_TARGET_GROUPS} from '../../../src/domain/midi/targets';
+import {ALL_PRODUCT_IDS} from '../../../src/domain/products';
+import {hasClips} from '../../../src/domain/recorder/project';
+import {BUFFER_FRAME_COUNTS} from '../../../src/domain/settings';
+import {chainEdited} from '../../../src/stores/actions';
 import {
   buyProduct,
   restorePurchases,
-} from '../../src/stores/slices/entitlements';
-import {setSoundCheck} from '../../src/stores/slices/live/thunks';
-import * as looperThunks from '../../src/stores/slices/looper/thunks';
-import {saveMapping} from '../../src/stores/slices/midi/thunks';
+} from '../../../src/stores/slices/entitlements';
+import {setSoundCheck} from '../../../src/stores/slices/live/thunks';
+import * as looperThunks from '../../../src/stores/slices/looper/thunks';
+import {saveMapping} from '../../../src/stores/slices/midi/thunks';
 import {
   selectPresets,
   selectUserPresets,
-} from '../../src/stores/slices/presets/selectors';
-import * as presetThunks from '../../src/stores/slices/presets/thunks';
+} from '../../../src/stores/slices/presets/selectors';
+import * as presetThunks from '../../../src/stores/slices/presets/thunks';
 import {
   jobCancelled,
   projectChanged,
   recorderStateChanged,
   trackChanged,
-} from '../../src/stores/slices/recorder';
-import * as editThunks from '../../src/stores/slices/recorder/editThunks';
-import {exportMix} from '../../src/stores/slices/recorder/exportThunks';
-import {freezeTrack} from '../../src/stores/slices/recorder/freezing';
-import {importBackingTrack} from '../../src/stores/slices/recorder/importThunks';
-import * as projectThunks from '../../src/stores/slices/recorder/projectThunks';
-import {selectProject} from '../../src/stores/slices/recorder/selectors';
-import * as trackThunks from '../../src/stores/slices/recorder/trackThunks';
-import * as transportThunks from '../../src/stores/slices/recorder/transportThunks';
-import {settingsChanged} from '../../src/stores/slices/settings';
+} from '../../../src/stores/slices/recorder';
+import * as editThunks from '../../../src/stores/slices/recorder/editThunks';
+import {exportMix} from '../../../src/stores/slices/recorder/exportThunks';
+import {freezeTrack} from '../../../src/stores/slices/recorder/freezing';
+import {importBackingTrack} from '../../../src/stores/slices/recorder/importThunks';
+import * as projectThunks from '../../../src/stores/slices/recorder/projectThunks';
+import {selectProject} from '../../../src/stores/slices/recorder/selectors';
+import * as trackThunks from '../../../src/stores/slices/recorder/trackThunks';
+import * as transportThunks from '../../../src/stores/slices/recorder/transportThunks';
+import {settingsChanged} from '../../../src/stores/slices/settings';
 import {
   toggleMetronome,
   toggleWarmUp,
-} from '../../src/stores/slices/tools/thunks';
-import {convertPathToFileUri} from '../../src/utils/fileUri';
-import {createNoise, createSine} from '../support/signals';
+} from '../../../src/stores/slices/tools/thunks';
+import {convertPathToFileUri} from '../../../src/utils/fileUri';
+import {createNoise, createSine} from '../../support/signals';
 
 // An action takes the session with `pick(items)`, a seeded random choice, and `track`, a random track.
 

@@ -1,8 +1,11 @@
-import {MISSING_GRACE_MS} from '../../src/domain/entitlements/ledger';
-import {PRODUCT_IDS} from '../../src/domain/products';
-import {STORE_TIMEOUT_MS} from '../../src/services/purchases';
-import {createCodedError} from '../../src/utils/errors';
-import {launchEntitlements, startDelayedCheck} from './launchEntitlements';
+import {MISSING_GRACE_MS} from '../../../src/domain/entitlements/ledger';
+import {PRODUCT_IDS} from '../../../src/domain/products';
+import {STORE_TIMEOUT_MS} from '../../../src/services/purchases';
+import {createCodedError} from '../../../src/utils/errors';
+import {
+  launchEntitlements,
+  startDelayedCheck,
+} from './support/launchEntitlements';
 
 const {looper, studio} = PRODUCT_IDS;
 

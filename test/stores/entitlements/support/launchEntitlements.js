@@ -1,17 +1,17 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
-import {createDevPurchases} from '../../dev/store';
-import {createDatabase} from '../../src/services/database';
-import {readEntitlements} from '../../src/services/database/entitlementRepository';
-import {createPurchasesService} from '../../src/services/purchases';
-import {appStopped, noticeShown} from '../../src/stores/actions';
+import {createDevPurchases} from '../../../../dev/store';
+import {createDatabase} from '../../../../src/services/database';
+import {readEntitlements} from '../../../../src/services/database/entitlementRepository';
+import {createPurchasesService} from '../../../../src/services/purchases';
+import {appStopped, noticeShown} from '../../../../src/stores/actions';
 import entitlements, {
   buyProduct,
   restorePurchases,
   selectProductStatus,
   startEntitlements,
-} from '../../src/stores/slices/entitlements';
-import {createSqliteConnection} from '../support/sqliteConnection';
+} from '../../../../src/stores/slices/entitlements';
+import {createSqliteConnection} from '../../../support/sqliteConnection';
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 

@@ -1,6 +1,6 @@
-import {parseMicAppRecord} from '../../src/domain/entitlements/siblingRecord';
-import {getEffectProductId, PRODUCT_IDS} from '../../src/domain/products';
-import {launchEntitlements} from './launchEntitlements';
+import {parseMicAppRecord} from '../../../src/domain/entitlements/siblingRecord';
+import {getEffectProductId, PRODUCT_IDS} from '../../../src/domain/products';
+import {launchEntitlements} from './support/launchEntitlements';
 
 const createRecordText = changes =>
   JSON.stringify({

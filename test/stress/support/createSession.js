@@ -1,19 +1,19 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {addListener} from '@reduxjs/toolkit';
 import attempt from 'lodash/attempt';
 import mapValues from 'lodash/mapValues';
 import noop from 'lodash/noop';
-import {ALL_PRODUCT_IDS} from '../../src/domain/products';
-import {listClipFilePaths} from '../../src/domain/recorder/project';
-import {resolveDocumentPath} from '../../src/services/documentFiles';
-import {clipsEdited} from '../../src/stores/slices/recorder';
-import {createTestPhone} from '../support/createTestPhone';
-import {launchStore} from '../support/launchStore';
-import {createNoise} from '../support/signals';
-import {waitUntil} from '../support/waitUntil';
+import {ALL_PRODUCT_IDS} from '../../../src/domain/products';
+import {listClipFilePaths} from '../../../src/domain/recorder/project';
+import {resolveDocumentPath} from '../../../src/services/documentFiles';
+import {clipsEdited} from '../../../src/stores/slices/recorder';
+import {createTestPhone} from '../../support/createTestPhone';
+import {launchStore} from '../../support/launchStore';
+import {createNoise} from '../../support/signals';
+import {createTemporaryDirectory} from '../../support/temporaryDirectories';
+import {waitUntil} from '../../support/waitUntil';
 import {listLockedProcessors, WRITE_ERROR_MESSAGE} from './invariants';
 
 const INPUT = createNoise({seconds: 2, amplitude: 0.05});
@@ -105,9 +105,7 @@ export const createSession = async () => {
     kill: async () => {
       process.isKilled = true;
       const {directory} = installation;
-      installation.directory = fs.mkdtempSync(
-        path.join(os.tmpdir(), 'emberlark-test-'),
-      );
+      installation.directory = createTemporaryDirectory();
       for (const name of fs.readdirSync(directory, {recursive: true})) {
         // A thread of the core can remove a cancelled job's file after it has been listed.
         attempt(() =>

@@ -1,4 +1,4 @@
-import {countFrames, createSilence} from '../support/signals';
+import {countFrames, createSilence} from './signals';
 
 const MIN_GAP_FRAMES = 200;
 

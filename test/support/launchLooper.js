@@ -4,11 +4,8 @@ import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
 import {readWavFile} from '../../dev/render/wavFile';
-import {chainSchema} from '../../src/domain/chain';
 import {ALL_PRODUCT_IDS} from '../../src/domain/products';
 import {readLoopLanes} from '../../src/services/database/loopRepository';
-import {resolveDocumentPath} from '../../src/services/documentFiles';
-import {presetLoaded} from '../../src/stores/actions';
 import {selectAccess} from '../../src/stores/slices/entitlements';
 import {
   selectLanes,
@@ -17,19 +14,18 @@ import {
 } from '../../src/stores/slices/looper/selectors';
 import {LOOP_DIRECTORY} from '../../src/stores/slices/looper/storage';
 import {advanceLane} from '../../src/stores/slices/looper/thunks';
-import {createTestPhone} from '../support/createTestPhone';
-import {launchStore} from '../support/launchStore';
-import {concatSignals, createSilence} from '../support/signals';
-import {waitUntil} from '../support/waitUntil';
+import {createTestPhone} from './createTestPhone';
+import {launchStore} from './launchStore';
+import {concatSignals, createSilence} from './signals';
+import {waitUntil} from './waitUntil';
 
 const POLL_INTERVAL_FRAMES = 48000;
 
 /** As launchStore, with an empty live chain and the steps that the looper and tool tests share. */
 export const launchLooper = async phoneToUse => {
   const app = await launchStore(phoneToUse);
-  const {phone, dispatch, getState} = app;
+  const {phone, dispatch, getState, resolvePath} = app;
   const {soundCard, hardware, services} = phone;
-  const resolvePath = path => resolveDocumentPath(services.files, path);
   const getFilePaths = () => map(selectStoredLanes(getState()), 'filePath');
 
   // Loads that the launch started are not counted here: they show as versions without peaks.
@@ -37,9 +33,7 @@ export const launchLooper = async phoneToUse => {
   const handleLaneLoaded = jest.fn();
   services.audio.on('loopLaneLoaded', handleLaneLoaded);
 
-  const loadChain = slots =>
-    dispatch(presetLoaded({presetId: null, chain: chainSchema.parse({slots})}));
-  loadChain([]);
+  app.loadChain([]);
 
   /** Runs `input` through the app and resolves to the left output. */
   const processInput = async input => {
@@ -83,13 +77,11 @@ export const launchLooper = async phoneToUse => {
 
   return {
     ...app,
-    loadChain,
     processInput,
     processSilence,
     waitForStorage,
     recordPass,
     getLaneStates: () => map(selectLanes(getState()), 'state'),
-    getLastMessage: () => app.notices.at(-1)?.message,
     getLanePath: index => resolvePath(getFilePaths()[index]),
     readLane: index =>
       readWavFile(resolvePath(getFilePaths()[index])).channels[0],

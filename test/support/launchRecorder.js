@@ -1,25 +1,22 @@
 import fs from 'node:fs';
-import {readWavFile} from '../../../dev/render/wavFile';
-import {chainSchema} from '../../../src/domain/chain';
-import {ALL_PRODUCT_IDS} from '../../../src/domain/products';
-import {resolveDocumentPath} from '../../../src/services/documentFiles';
-import {presetLoaded} from '../../../src/stores/actions';
-import {selectAccess} from '../../../src/stores/slices/entitlements';
-import {exportMix} from '../../../src/stores/slices/recorder/exportThunks';
+import {readWavFile} from '../../dev/render/wavFile';
+import {ALL_PRODUCT_IDS} from '../../src/domain/products';
+import {selectAccess} from '../../src/stores/slices/entitlements';
+import {exportMix} from '../../src/stores/slices/recorder/exportThunks';
 import {
   selectIsRecording,
   selectProject,
-} from '../../../src/stores/slices/recorder/selectors';
-import {RECORDER_DIRECTORY} from '../../../src/stores/slices/recorder/storage';
+} from '../../src/stores/slices/recorder/selectors';
+import {RECORDER_DIRECTORY} from '../../src/stores/slices/recorder/storage';
 import {
   stopTransport,
   toggleRecording,
-} from '../../../src/stores/slices/recorder/transportThunks';
-import {createTestPhone} from '../../support/createTestPhone';
-import {launchStore} from '../../support/launchStore';
-import {pumpAudio} from '../../support/pumpAudio';
-import {countFrames, createSilence} from '../../support/signals';
-import {waitUntil} from '../../support/waitUntil';
+} from '../../src/stores/slices/recorder/transportThunks';
+import {createTestPhone} from './createTestPhone';
+import {launchStore} from './launchStore';
+import {pumpAudio} from './pumpAudio';
+import {countFrames, createSilence} from './signals';
+import {waitUntil} from './waitUntil';
 
 export const createRegionSec = (startSec, endSec) => ({
   startFrame: countFrames(startSec),
@@ -29,16 +26,13 @@ export const createRegionSec = (startSec, endSec) => ({
 /** As launchStore, with the steps that the recorder's tests share. */
 export const launchRecorder = async phoneToUse => {
   const app = await launchStore(phoneToUse);
-  const {phone, dispatch, getState} = app;
-  const {audio, files, share} = phone.services;
+  const {phone, dispatch, getState, resolvePath} = app;
+  const {audio, share} = phone.services;
 
   // Takes get Live's chain, and an empty one lets tests compare samples.
-  dispatch(
-    presetLoaded({presetId: null, chain: chainSchema.parse({slots: []})}),
-  );
+  app.loadChain([]);
 
   const getProject = () => selectProject(getState());
-  const resolvePath = relativePath => resolveDocumentPath(files, relativePath);
   const pumpInput = input =>
     pumpAudio({audio, process: phone.soundCard.process}, input);
   const waitForTakeEnd = () => waitUntil(() => !selectIsRecording(getState()));
@@ -57,13 +51,11 @@ export const launchRecorder = async phoneToUse => {
   return {
     ...app,
     getProject,
-    resolvePath,
     pumpInput,
     waitForTakeEnd,
     startTake,
     stopTake,
     getTrack: (index = 0) => getProject().tracks[index],
-    getLastMessage: () => app.notices.at(-1)?.message,
     listFileNames: () => fs.readdirSync(resolvePath(RECORDER_DIRECTORY)),
     readFile: relativePath =>
       readWavFile(resolvePath(relativePath)).channels[0],

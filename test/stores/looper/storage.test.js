@@ -1,21 +1,28 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {PRODUCT_IDS} from '../../src/domain/products';
-import {selectAccess} from '../../src/stores/slices/entitlements';
-import {laneChanged} from '../../src/stores/slices/looper';
-import {selectLane} from '../../src/stores/slices/looper/selectors';
+import {PRODUCT_IDS} from '../../../src/domain/products';
+import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {laneChanged} from '../../../src/stores/slices/looper';
+import {selectLane} from '../../../src/stores/slices/looper/selectors';
 import {
   advanceLane,
   clearLane,
   toggleLooperPlayback,
-} from '../../src/stores/slices/looper/thunks';
-import {settingsChanged} from '../../src/stores/slices/settings';
-import {getCents, measurePitchHz} from '../support/measurePitch';
-import {measureMaxSecondDifference, measurePeak} from '../support/measurements';
-import {createSine} from '../support/signals';
-import {waitUntil} from '../support/waitUntil';
-import {launchLooper, launchUnlockedLooper} from './launchLooper';
-import {convertToFrames, createImpulses, findOnsetFrames} from './onsets';
+} from '../../../src/stores/slices/looper/thunks';
+import {settingsChanged} from '../../../src/stores/slices/settings';
+import {launchLooper, launchUnlockedLooper} from '../../support/launchLooper';
+import {getCents, measurePitchHz} from '../../support/measurePitch';
+import {
+  measureMaxSecondDifference,
+  measurePeak,
+} from '../../support/measurements';
+import {
+  convertToFrames,
+  createImpulses,
+  findOnsetFrames,
+} from '../../support/onsets';
+import {createSine} from '../../support/signals';
+import {waitUntil} from '../../support/waitUntil';
 
 let app;
 

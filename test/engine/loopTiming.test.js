@@ -5,20 +5,20 @@ import {
   OUTPUT_CHANNEL_COUNT,
 } from '../../dev/addon/offlineCore';
 import {LANE_COUNT} from '../../src/domain/looper';
-import {createTemporaryDirectory} from '../dev/support/temporaryDirectory';
 import {measureMaxDifference} from '../support/measurements';
+import {createImpulses, findOnsetFrames} from '../support/onsets';
 import {
   concatSignals,
   countFrames,
   createNoise,
   createSilence,
 } from '../support/signals';
-import {createImpulses, findOnsetFrames} from './onsets';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 
 // A bar is 87,938.93 frames, and a whole number of bars makes an hour.
 const TEMPO = {bpm: 131, beatsPerBar: 4};
 
-const directory = createTemporaryDirectory();
+const directory = createSuiteDirectory();
 
 const startOneBarLoop = async fileName => {
   const core = createOfflineCore();

@@ -1,42 +1,42 @@
 import times from 'lodash/times';
-import {addTap, getTappedBpm} from '../../src/domain/metronome';
+import {addTap, getTappedBpm} from '../../../src/domain/metronome';
 import {
   advanceLane,
   toggleLooperPlayback,
-} from '../../src/stores/slices/looper/thunks';
+} from '../../../src/stores/slices/looper/thunks';
 import {
   createProject,
   openProject,
-} from '../../src/stores/slices/recorder/projectThunks';
+} from '../../../src/stores/slices/recorder/projectThunks';
 import {
   seekTo,
   togglePlayback,
-} from '../../src/stores/slices/recorder/transportThunks';
-import {settingsChanged} from '../../src/stores/slices/settings';
-import {toolsChanged} from '../../src/stores/slices/tools';
+} from '../../../src/stores/slices/recorder/transportThunks';
+import {settingsChanged} from '../../../src/stores/slices/settings';
+import {toolsChanged} from '../../../src/stores/slices/tools';
 import {
   selectIsMetronomeOn,
   selectTempoBpm,
-} from '../../src/stores/slices/tools/selectors';
-import {toggleMetronome} from '../../src/stores/slices/tools/thunks';
-import {launchLooper, launchUnlockedLooper} from '../looper/launchLooper';
+} from '../../../src/stores/slices/tools/selectors';
+import {toggleMetronome} from '../../../src/stores/slices/tools/thunks';
+import {createTestPhone} from '../../support/createTestPhone';
+import {launchLooper, launchUnlockedLooper} from '../../support/launchLooper';
+import {
+  launchRecorder,
+  launchUnlockedRecorder,
+} from '../../support/launchRecorder';
+import {measureMaxDifference, measurePeak} from '../../support/measurements';
 import {
   convertToFrames,
   createImpulses,
   findOnsetFrames,
-} from '../looper/onsets';
-import {
-  launchRecorder,
-  launchUnlockedRecorder,
-} from '../stores/recorder/launchRecorder';
-import {createTestPhone} from '../support/createTestPhone';
-import {measureMaxDifference, measurePeak} from '../support/measurements';
+} from '../../support/onsets';
 import {
   countFrames,
   createSilence,
   createSine,
   sliceSeconds,
-} from '../support/signals';
+} from '../../support/signals';
 
 const launchClicking = async (settings, phone) => {
   const app = await launchLooper(phone);

@@ -1,12 +1,18 @@
-import {selectLoop} from '../../src/stores/slices/looper/selectors';
-import {advanceLane} from '../../src/stores/slices/looper/thunks';
-import {settingsChanged} from '../../src/stores/slices/settings';
-import {toggleMetronome} from '../../src/stores/slices/tools/thunks';
+import {selectLoop} from '../../../src/stores/slices/looper/selectors';
+import {advanceLane} from '../../../src/stores/slices/looper/thunks';
+import {settingsChanged} from '../../../src/stores/slices/settings';
+import {toggleMetronome} from '../../../src/stores/slices/tools/thunks';
+import {launchUnlockedLooper} from '../../support/launchLooper';
 import {
   measureMaxDifference,
   measureMaxSecondDifference,
   measurePeak,
-} from '../support/measurements';
+} from '../../support/measurements';
+import {
+  convertToFrames,
+  createImpulses,
+  findOnsetFrames,
+} from '../../support/onsets';
 import {
   concatSignals,
   countFrames,
@@ -14,9 +20,7 @@ import {
   createSilence,
   createSine,
   sliceSeconds,
-} from '../support/signals';
-import {launchUnlockedLooper} from './launchLooper';
-import {convertToFrames, createImpulses, findOnsetFrames} from './onsets';
+} from '../../support/signals';
 
 let app;
 

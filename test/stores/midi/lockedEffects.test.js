@@ -1,15 +1,15 @@
-import {chainSchema} from '../../src/domain/chain';
-import {presetLoaded} from '../../src/stores/actions';
-import {selectLiveChain} from '../../src/stores/slices/live/selectors';
-import {saveMapping} from '../../src/stores/slices/midi/thunks';
-import {selectUserPresets} from '../../src/stores/slices/presets/selectors';
+import {chainSchema} from '../../../src/domain/chain';
+import {presetLoaded} from '../../../src/stores/actions';
+import {selectLiveChain} from '../../../src/stores/slices/live/selectors';
+import {saveMapping} from '../../../src/stores/slices/midi/thunks';
+import {selectUserPresets} from '../../../src/stores/slices/presets/selectors';
 import {
   assignFavorite,
   recallFavorite,
   savePreset,
-} from '../../src/stores/slices/presets/thunks';
-import {launchStore} from '../support/launchStore';
-import {waitUntil} from '../support/waitUntil';
+} from '../../../src/stores/slices/presets/thunks';
+import {launchStore} from '../../support/launchStore';
+import {waitUntil} from '../../support/waitUntil';
 
 const LOCKED_CHAIN = chainSchema.parse({
   slots: [{effectType: 'phaser', bypass: true}],

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import {MISSING_GRACE_MS} from '../../src/domain/entitlements/ledger';
-import {PRODUCT_IDS} from '../../src/domain/products';
-import {STORE_TIMEOUT_MS} from '../../src/services/purchases';
+import {MISSING_GRACE_MS} from '../../../src/domain/entitlements/ledger';
+import {PRODUCT_IDS} from '../../../src/domain/products';
+import {STORE_TIMEOUT_MS} from '../../../src/services/purchases';
 import {
   selectBuyingProductId,
   selectIsProductUnlocked,
   selectIsRestoring,
-} from '../../src/stores/slices/entitlements';
-import {launchEntitlements} from './launchEntitlements';
+} from '../../../src/stores/slices/entitlements';
+import {launchEntitlements} from './support/launchEntitlements';
 
 const {looper, micModeling} = PRODUCT_IDS;
 const TESTED_PRODUCT_IDS = [looper, micModeling];

@@ -1,12 +1,12 @@
-import {MIDI_TARGET_GROUPS} from '../../src/domain/midi/targets';
-import {selectIsMonitoring} from '../../src/stores/slices/audio/selectors';
-import {selectLiveChain} from '../../src/stores/slices/live/selectors';
-import {learnStarted} from '../../src/stores/slices/midi';
-import {SWITCH_ACTIONS} from '../../src/stores/slices/midi/targetThunks';
-import {selectCurrentPreset} from '../../src/stores/slices/presets/selectors';
-import {createTestPhone} from '../support/createTestPhone';
-import {launchStore} from '../support/launchStore';
-import {waitUntil} from '../support/waitUntil';
+import {MIDI_TARGET_GROUPS} from '../../../src/domain/midi/targets';
+import {selectIsMonitoring} from '../../../src/stores/slices/audio/selectors';
+import {selectLiveChain} from '../../../src/stores/slices/live/selectors';
+import {learnStarted} from '../../../src/stores/slices/midi';
+import {SWITCH_ACTIONS} from '../../../src/stores/slices/midi/targetThunks';
+import {selectCurrentPreset} from '../../../src/stores/slices/presets/selectors';
+import {createTestPhone} from '../../support/createTestPhone';
+import {launchStore} from '../../support/launchStore';
+import {waitUntil} from '../../support/waitUntil';
 
 const encodeCc = values => [0xb0, ...values.flatMap(value => [20, value])];
 

@@ -1,8 +1,11 @@
-import {MISSING_GRACE_MS} from '../../src/domain/entitlements/ledger';
-import {PRODUCT_IDS} from '../../src/domain/products';
-import {STORE_TIMEOUT_MS} from '../../src/services/purchases';
-import {selectRecordStatus} from '../../src/stores/slices/entitlements';
-import {launchEntitlements, startDelayedCheck} from './launchEntitlements';
+import {MISSING_GRACE_MS} from '../../../src/domain/entitlements/ledger';
+import {PRODUCT_IDS} from '../../../src/domain/products';
+import {STORE_TIMEOUT_MS} from '../../../src/services/purchases';
+import {selectRecordStatus} from '../../../src/stores/slices/entitlements';
+import {
+  launchEntitlements,
+  startDelayedCheck,
+} from './support/launchEntitlements';
 
 const {micModeling} = PRODUCT_IDS;
 

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {createTestPhone} from '../support/createTestPhone';
-import {createSqliteConnection} from '../support/sqliteConnection';
+import {createTestPhone} from '../../support/createTestPhone';
+import {createSqliteConnection} from '../../support/sqliteConnection';
 
 // A fixture is what one release left on a phone: these three entries of an installation.
 export const DATABASE_FILE_NAME = 'emberlark.db';
@@ -9,7 +9,7 @@ export const SETTINGS_FILE_NAME = 'asyncStorage.json';
 export const DOCUMENTS_DIRECTORY_NAME = 'documents';
 
 export const getFixtureDirectory = version =>
-  path.join(__dirname, 'fixtures', version);
+  path.join(__dirname, '../fixtures', version);
 
 export const getDatabasePath = phone =>
   path.join(phone.installation.directory, DATABASE_FILE_NAME);

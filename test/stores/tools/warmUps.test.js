@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
-import {convertHzToMidi} from '../../src/domain/music';
+import {convertHzToMidi} from '../../../src/domain/music';
 import {
   describeWarmUpStep,
   listWarmUpTones,
@@ -10,25 +10,25 @@ import {
   NOTE_RANGES_BY_VOICE,
   planWarmUp,
   WARM_UP_PATTERNS,
-} from '../../src/domain/warmUps';
-import {selectHasInput} from '../../src/stores/slices/audio/selectors';
-import {warmUpEdited} from '../../src/stores/slices/tools';
+} from '../../../src/domain/warmUps';
+import {selectHasInput} from '../../../src/stores/slices/audio/selectors';
+import {warmUpEdited} from '../../../src/stores/slices/tools';
 import {
   selectIsWarmUpOn,
   selectWarmUpPlan,
   selectWarmUpSettings,
-} from '../../src/stores/slices/tools/selectors';
-import {toggleWarmUp} from '../../src/stores/slices/tools/thunks';
-import {launchLooper} from '../looper/launchLooper';
-import {findOnsetFrames} from '../looper/onsets';
-import {measurePitchHz} from '../support/measurePitch';
+} from '../../../src/stores/slices/tools/selectors';
+import {toggleWarmUp} from '../../../src/stores/slices/tools/thunks';
+import {launchLooper} from '../../support/launchLooper';
+import {measurePitchHz} from '../../support/measurePitch';
 import {
   convertDbToGain,
   measurePeak,
   measureToneDb,
-} from '../support/measurements';
-import {countFrames, sliceSeconds} from '../support/signals';
-import {waitUntil} from '../support/waitUntil';
+} from '../../support/measurements';
+import {findOnsetFrames} from '../../support/onsets';
+import {countFrames, sliceSeconds} from '../../support/signals';
+import {waitUntil} from '../../support/waitUntil';
 
 const STEP_SEC = 0.5;
 const FIRST_NOTE_STEP = 2;
