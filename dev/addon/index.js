@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import {ADDON_PATH, buildAddon} from './build';
 
-/** The values of `RouteLossReason` in engine/Engine.h. */
+/** The values of `RouteLossReason` in stream/Route.h. */
 export const ROUTE_LOSS_REASONS = {deviceRemoved: 0, interrupted: 1};
 
 export const MAX_BLOCK_FRAMES = 4096;
