@@ -23,7 +23,7 @@ export const NOTE_LIMITS = {min: 36, max: 88};
 // The span of the widest pattern.
 export const MIN_RANGE_SEMITONES = SEMITONES_PER_OCTAVE;
 
-export const STEP_SECONDS_BY_SPEED = {slow: 0.75, medium: 0.5, fast: 0.3};
+export const STEP_SEC_BY_SPEED = {slow: 0.75, medium: 0.5, fast: 0.3};
 
 const CHORD_STEP_COUNT = 2;
 const LAST_NOTE_STEP_COUNT = 2;
@@ -43,7 +43,7 @@ export const warmUpSettingsSchema = z.object({
     .object({lowNote: noteSchema, highNote: noteSchema})
     .refine(({lowNote, highNote}) => highNote - lowNote >= MIN_RANGE_SEMITONES)
     .catch(NOTE_RANGES_BY_VOICE.Tenor),
-  speed: z.enum(Object.keys(STEP_SECONDS_BY_SPEED)).catch('medium'),
+  speed: z.enum(Object.keys(STEP_SEC_BY_SPEED)).catch('medium'),
 });
 
 export const findVoiceName = noteRange =>
@@ -79,7 +79,7 @@ export const planWarmUp = ({patternId, key, noteRange, speed}) => {
       ...range(keyRootNote ?? lowNote, topRootNote),
       ...range(topRootNote, lowNote - 1, -1),
     ],
-    stepSec: STEP_SECONDS_BY_SPEED[speed],
+    stepSec: STEP_SEC_BY_SPEED[speed],
     stepsPerRound:
       CHORD_STEP_COUNT +
       (pattern.semitones.length - 1) +

@@ -2,7 +2,7 @@ import {useContext} from 'react';
 import DialogContext from '../context/DialogContext';
 
 /**
- * confirmAction({title, message, confirmTitle, cancelTitle?, isDestructive?}) → Promise<boolean>
+ * confirmAction({title, message, confirmTitle, isDestructive?}) → Promise<boolean>
  * promptName({title, initialName?, confirmTitle?, schema?}) → Promise<string | null>
  */
 const useDialogs = () => useContext(DialogContext);

@@ -1,13 +1,13 @@
 import path from 'node:path';
 import {writeWavFile} from '../../dev/render/wavFile';
-import {createTemporaryDirectory} from '../dev/support/temporaryDirectory';
 import {createSilence, createSine} from '../support/signals';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 import {openApp} from './support';
 
 const SINE_PEAK_DB = -12;
 
 // A sine on the first channel only, so that a mono input reads it 6 dB lower.
-const stereoPath = path.join(createTemporaryDirectory(), 'stereo.wav');
+const stereoPath = path.join(createSuiteDirectory(), 'stereo.wav');
 writeWavFile(stereoPath, {
   channels: [createSine(), createSilence()],
   sampleRateHz: 48000,

@@ -1,14 +1,14 @@
 import path from 'node:path';
 import {writeWavFile} from '../../dev/render/wavFile';
 import {synthesizeVowel} from '../../dev/singer';
-import {createTemporaryDirectory} from '../dev/support/temporaryDirectory';
 import {getCents, measurePitchHz} from '../support/measurePitch';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 import {openApp} from './support';
 
 const TARGET_HZ = 220;
 const SUNG_CENTS = -35;
 
-const microphonePath = path.join(createTemporaryDirectory(), 'flat.wav');
+const microphonePath = path.join(createSuiteDirectory(), 'flat.wav');
 let app;
 
 afterEach(() => app.close());

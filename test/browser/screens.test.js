@@ -9,8 +9,8 @@ const CONTROL_SELECTOR = ['button', 'link', 'radio', 'slider', 'switch', 'tab']
   .map(role => `[role=${role}]:visible`)
   .join();
 
-// Each stop is reached from the one before it by pressing the controls with these labels.
-const TOUR_STOPS = [
+// Each screen is reached from the one before it by pressing the controls with these labels.
+const NAVIGATION_STEPS = [
   {heading: 'Emberlark', labels: []},
   {heading: 'Monitor through the speaker?', labels: ['Monitor']},
   {heading: 'Song key', labels: ['Cancel', 'Song key: off']},
@@ -75,19 +75,19 @@ test(
   async () => {
     const faults = [];
 
-    for (const {heading, labels} of TOUR_STOPS) {
+    for (const {heading, labels} of NAVIGATION_STEPS) {
       for (const label of labels) {
         await getControl(label).click();
       }
       await app.screen
         .getByRole('heading', {name: heading, exact: true})
         .waitFor();
-      const stopFaults = [
+      const screenFaults = [
         ...(await listAxeViolations()),
         ...(await listSmallControls()),
         ...app.consoleErrors.splice(0),
       ];
-      faults.push(...stopFaults.map(fault => `${heading}: ${fault}`));
+      faults.push(...screenFaults.map(fault => `${heading}: ${fault}`));
     }
 
     expect(faults).toEqual([]);

@@ -1,21 +1,18 @@
-import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import {writeWavFile} from '../../dev/render/wavFile';
 import {measureToneDb} from '../support/measurements';
 import {createSine, sliceSeconds} from '../support/signals';
+import {createSuiteDirectory} from '../support/temporaryDirectories';
 import {waitUntil} from '../support/waitUntil';
 import {openApp} from './support';
 
 const LOW_HZ = 120;
 const HIGH_HZ = 1700;
 
-let directory;
+const microphonePath = path.join(createSuiteDirectory(), 'tones.wav');
 let app;
 
 beforeEach(async () => {
-  directory = fs.mkdtempSync(path.join(os.tmpdir(), 'emberlark-test-'));
-  const microphonePath = path.join(directory, 'tones.wav');
   const [low, high] = [LOW_HZ, HIGH_HZ].map(frequencyHz =>
     createSine({frequencyHz, amplitude: 0.1, seconds: 10}),
   );
@@ -29,10 +26,7 @@ beforeEach(async () => {
   });
 });
 
-afterEach(async () => {
-  await app.close();
-  fs.rmSync(directory, {recursive: true});
-});
+afterEach(() => app.close());
 
 const clickControl = (name, role = 'button') =>
   app.screen.getByRole(role, {name}).click();

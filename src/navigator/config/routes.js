@@ -1,4 +1,4 @@
-import SoundCheckTransport from '../../components/feature/live/SoundCheckTransport';
+import SoundCheckMiniTransport from '../../components/feature/live/SoundCheckMiniTransport';
 import LooperMiniTransport from '../../components/feature/looper/LooperMiniTransport';
 import RecorderMiniTransport from '../../components/feature/recorder/RecorderMiniTransport';
 import ToolsMiniTransport from '../../components/feature/tools/ToolsMiniTransport';
@@ -26,7 +26,7 @@ const ROUTES = [
     name: ROUTE_NAMES.live,
     component: LiveScreen,
     tabIcon: 'microphone-variant',
-    miniTransport: SoundCheckTransport,
+    miniTransport: SoundCheckMiniTransport,
   },
   {name: ROUTE_NAMES.effectEditor, component: EffectEditorScreen},
   {name: ROUTE_NAMES.presets, component: PresetsScreen},

@@ -1,17 +1,17 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {rm} from 'node:fs/promises';
+import {PROJECT_ROOT} from '../../support/runProgram';
+import {createTemporaryDirectory} from '../../support/temporaryDirectories';
 
 /** Runs `npm run dev`'s server on a free port with a temporary data directory. */
 export const startDevServer = async () => {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'emberlark-'));
+  const dataDirectory = createTemporaryDirectory();
   const server = spawn(
     process.execPath,
     ['-r', 'sucrase/register/js', 'dev/server/index.js'],
     {
-      cwd: path.join(__dirname, '../../..'),
+      cwd: PROJECT_ROOT,
       // CI turns off Metro's watcher, so that an edit does not reload a page under test.
       env: {
         ...process.env,

@@ -9,7 +9,6 @@ const Dialog = ({
   title,
   message,
   confirmTitle,
-  cancelTitle = 'Cancel',
   isDestructive,
   onConfirm,
   onCancel,
@@ -31,11 +30,7 @@ const Dialog = ({
           {message ? <Text color="textMuted">{message}</Text> : null}
           {children}
           <View style={styles.actions}>
-            <Button
-              title={cancelTitle}
-              onPress={onCancel}
-              style={styles.action}
-            />
+            <Button title="Cancel" onPress={onCancel} style={styles.action} />
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               title={confirmTitle}

@@ -11,7 +11,7 @@ import {
  * that value changes.
  */
 const usePlayheadValue = getValue => {
-  const restingFrame = useSelector(selectPositionFrame);
+  const stoppedFrame = useSelector(selectPositionFrame);
   const isRunning = useSelector(selectIsTransportRunning);
   const [runningValue, setRunningValue] = useState(null);
   useAudioEvent('playhead', ({positionFrame}) =>
@@ -20,7 +20,7 @@ const usePlayheadValue = getValue => {
   if (!isRunning && runningValue !== null) {
     setRunningValue(null);
   }
-  return runningValue ?? getValue(restingFrame);
+  return runningValue ?? getValue(stoppedFrame);
 };
 
 export default usePlayheadValue;

@@ -9,7 +9,7 @@ import {Chip, Row, Text, Toggle} from '../../../common';
 import {VolumeSlider} from '../../../common/Slider/mixControls';
 import styles from './style';
 
-const OptionRow = ({title, description, ...toggleProps}) => (
+const ToggleRow = ({title, description, ...toggleProps}) => (
   <Row>
     <View style={styles.optionText}>
       <Text variant="smallLabel">{title}</Text>
@@ -40,7 +40,7 @@ const BackingControls = ({backingTrack}) => {
   return (
     <View style={styles.controls}>
       <VolumeSlider name={name} volume={volume} onChange={changeBacking} />
-      <OptionRow
+      <ToggleRow
         title="Voice cancel"
         description={
           isStereo
@@ -52,7 +52,7 @@ const BackingControls = ({backingTrack}) => {
         onChange={value => changeBacking({voiceCancelled: value})}
       />
       {voiceCancelled && (
-        <OptionRow
+        <ToggleRow
           title="Keep the bass"
           description="Brings back the bass and the kick drum."
           value={keepsBass}

@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import useAudioEvent from '../../../../hooks/useAudioEvent';
 import useHeardAudioEvent from '../../../../hooks/useHeardAudioEvent';
+import {convertDbToGain} from '../../../../utils/decibels';
 import LoopPeaks from './LoopPeaks';
 
 const PEAK_COUNT = 96;
@@ -13,7 +14,7 @@ const PassPeaks = ({beatCount, width}) => {
   const lastIndex = useRef(null);
 
   useAudioEvent('level', ({inputPeakDb}) => {
-    inputPeaks.current.push(10 ** (inputPeakDb / 20));
+    inputPeaks.current.push(convertDbToGain(inputPeakDb));
   });
   useHeardAudioEvent('loopPosition', ({positionBeats}) => {
     const index = Math.floor(((positionBeats / beatCount) % 1) * PEAK_COUNT);

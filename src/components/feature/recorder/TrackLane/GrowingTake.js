@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {getRegionLength} from '../../../../domain/recorder/timeline';
 import useAudioEvent from '../../../../hooks/useAudioEvent';
+import {convertDbToGain} from '../../../../utils/decibels';
 import PeakBars, {getBarCount} from '../../../common/PeakBars';
 import RegionOverlay from '../../timeline/RegionOverlay';
 import useArmedLevel from './useArmedLevel';
@@ -29,7 +30,7 @@ const GrowingTake = ({trackIndex, startFrame, endFrame, view, width}) => {
   useArmedLevel(trackIndex, peakDb => {
     const frame = positionFrameRef.current;
     if (frame > startFrame && frame < endFrame) {
-      const bar = {frame, peak: 10 ** (peakDb / 20)};
+      const bar = {frame, peak: convertDbToGain(peakDb)};
       const framesPerBar = getRegionLength(view) / getBarCount(width);
       setBars(previousBars => mergeBars([...previousBars, bar], framesPerBar));
     }

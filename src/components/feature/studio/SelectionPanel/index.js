@@ -8,6 +8,7 @@ import {
   isSilentPeak,
 } from '../../../../domain/recorder/clips';
 import {measurePeak} from '../../../../stores/slices/recorder/editThunks';
+import {convertGainToDb} from '../../../../utils/decibels';
 import {Card, Chip, Row, Text} from '../../../common';
 import RegionFields from '../../timeline/RegionFields';
 import styles from './style';
@@ -17,7 +18,7 @@ const EDGE_NAMES = ['From', 'To'];
 const formatPeak = peak =>
   isSilentPeak(peak)
     ? 'Silent'
-    : `Peak ${formatNumber(round(20 * Math.log10(peak), 1))} dBFS`;
+    : `Peak ${formatNumber(round(convertGainToDb(peak), 1))} dBFS`;
 
 const usePeak = (track, region) => {
   const dispatch = useDispatch();

@@ -10,15 +10,15 @@ import {PlayheadLine} from '../../../common';
 
 /** The playhead's line, in a parent that is `width` wide. It moves without rendering. */
 const Playhead = ({view: {startFrame, endFrame}, width}) => {
-  const restingFrame = useSelector(selectPositionFrame);
+  const stoppedFrame = useSelector(selectPositionFrame);
   const isRunning = useSelector(selectIsTransportRunning);
-  const frame = useSharedValue(restingFrame);
+  const frame = useSharedValue(stoppedFrame);
 
   useAudioEvent(
     'playhead',
     ({positionFrame}) => isRunning && frame.set(positionFrame),
   );
-  useEffect(() => frame.set(restingFrame), [frame, restingFrame, isRunning]);
+  useEffect(() => frame.set(stoppedFrame), [frame, stoppedFrame, isRunning]);
   return (
     <PlayheadLine
       position={frame}

@@ -9,7 +9,8 @@ const EDGES = ['startFrame', 'endFrame'];
 
 const PlayheadChip = ({label, stepFrameCount, onPress}) => {
   const frame = usePlayheadValue(
-    position => Math.round(position / stepFrameCount) * stepFrameCount,
+    positionFrame =>
+      Math.round(positionFrame / stepFrameCount) * stepFrameCount,
   );
   return <Chip title="Playhead" label={label} onPress={() => onPress(frame)} />;
 };
@@ -22,8 +23,8 @@ const RegionFields = ({edgeNames, region, decimalCount, onChange}) => {
   const sampleRate = useSelector(selectSampleRate);
   const stepFrameCount = Math.round(sampleRate / 10 ** decimalCount);
 
-  return EDGES.map((edge, position) => {
-    const name = edgeNames[position];
+  return EDGES.map((edge, index) => {
+    const name = edgeNames[index];
     const moveEdge = frame =>
       onChange(
         moveRegionEdge(region, {edge, frame, minFrameCount: stepFrameCount}),

@@ -8,7 +8,7 @@ import {
 } from '../../../../domain/music';
 import {
   findVoiceName,
-  STEP_SECONDS_BY_SPEED,
+  STEP_SEC_BY_SPEED,
   WARM_UP_PATTERNS,
 } from '../../../../domain/warmUps';
 import {selectIsSpeakerOutput} from '../../../../stores/slices/audio/selectors';
@@ -31,7 +31,7 @@ import PatternContour from '../PatternContour';
 import WarmUpDisplay from '../WarmUpDisplay';
 import RangePicker from './RangePicker';
 
-const SPEED_OPTIONS = Object.keys(STEP_SECONDS_BY_SPEED).map(value => ({
+const SPEED_OPTIONS = Object.keys(STEP_SEC_BY_SPEED).map(value => ({
   value,
   title: capitalize(value),
 }));

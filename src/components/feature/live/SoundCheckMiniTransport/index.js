@@ -3,7 +3,7 @@ import {selectSoundCheckState} from '../../../../stores/slices/live/selectors';
 import {setSoundCheck} from '../../../../stores/slices/live/thunks';
 import {MiniTransport} from '../../../common';
 
-const SoundCheckTransport = ({onOpen}) => {
+const SoundCheckMiniTransport = ({onOpen}) => {
   const dispatch = useDispatch();
   const state = useSelector(selectSoundCheckState);
   return state === 'off' ? null : (
@@ -18,4 +18,4 @@ const SoundCheckTransport = ({onOpen}) => {
   );
 };
 
-export default SoundCheckTransport;
+export default SoundCheckMiniTransport;
