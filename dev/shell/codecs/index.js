@@ -4,9 +4,12 @@ import once from 'lodash/once';
 import {createCodedError} from '../../../src/utils/errors';
 import {readExportChunk, writeImportChunk} from './jobChunks';
 
+const waitForLoad = worker =>
+  new Promise(resolve => worker.once('message', resolve).once('exit', resolve));
+
 /** The shell's file functions. Each call runs in its own worker thread, off the audio path. */
 export const createCodecs = (engine, musicDirectory) => {
-  const workers = new Set();
+  const loadPromisesByWorker = new Map();
 
   const runTask = (taskName, args, handleRequest) =>
     new Promise((resolve, reject) => {
@@ -14,10 +17,13 @@ export const createCodecs = (engine, musicDirectory) => {
         execArgv: ['-r', require.resolve('sucrase/register/js')],
         workerData: {taskName, args},
       });
-      workers.add(worker);
-      worker.on('exit', () => workers.delete(worker));
+      loadPromisesByWorker.set(worker, waitForLoad(worker));
+      worker.on('exit', () => loadPromisesByWorker.delete(worker));
       worker.on('error', reject);
       worker.on('message', async ({type, value}) => {
+        if (type === 'loaded') {
+          return;
+        }
         if (type === 'request') {
           handleRequest(value).then(
             response => worker.postMessage(response),
@@ -51,8 +57,13 @@ export const createCodecs = (engine, musicDirectory) => {
       }),
   };
 
+  // Node aborts the whole process if a worker is terminated while it requires an ES module.
   const close = () =>
-    Promise.all([...workers].map(worker => worker.terminate()));
+    Promise.all(
+      [...loadPromisesByWorker].map(([worker, loadPromise]) =>
+        loadPromise.then(() => worker.terminate()),
+      ),
+    );
 
   return {functions, close};
 };

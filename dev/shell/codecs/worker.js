@@ -18,7 +18,10 @@ const sendRequest = async value => {
 const {taskName, args} = workerData;
 
 import(TASK_MODULES[taskName])
-  .then(tasks => tasks[taskName](args, sendRequest))
+  .then(tasks => {
+    parentPort.postMessage({type: 'loaded'});
+    return tasks[taskName](args, sendRequest);
+  })
   .then(
     value => parentPort.postMessage({type: 'result', value}),
     ({code, message}) =>
