@@ -4,11 +4,10 @@ import {EFFECT_TYPES} from '../../src/domain/effects';
 import {resolveEngineSlots} from '../../src/domain/engineChain';
 import {CORE_EVENTS, createAudioService} from '../../src/services/audio';
 import {deinterleaveChannels, interleaveChannels} from './channels';
-import {loadAddon} from './index';
+import {OUTPUT_CHANNEL_COUNT, loadAddon} from '.';
 
 export const DEFAULT_SAMPLE_RATE_HZ = 48000;
 export const DEFAULT_BLOCK_FRAMES = 128;
-export const OUTPUT_CHANNEL_COUNT = 2;
 
 /** Returns setChain's options for up to four partial slots, with every effect unlocked. */
 export const createEngineChain = (

@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import {createCodedError} from '../../src/utils/errors';
+import {OUTPUT_CHANNEL_COUNT} from '../addon';
 
 const BLUETOOTH_DELAY_MS = 220;
-const OUTPUT_CHANNEL_COUNT = 2;
 
 /** Runs `engine` from `soundCard`. Calls to `open` and `close` must not overlap. */
 export const createStream = (engine, soundCard) => {

@@ -10,14 +10,11 @@ let app;
 
 afterEach(() => app.close());
 
-const getControl = (name, role = 'button') =>
-  app.screen.getByRole(role, {name, exact: true});
-
 const learnSwitch = async (groupName, targetTitle, switchName) => {
-  await getControl(groupName, 'radio').click();
-  await getControl(`Learn ${targetTitle}`).click();
+  await app.getControl(groupName, 'radio').click();
+  await app.getControl(`Learn ${targetTitle}`).click();
   await app.panel.pressButton(switchName);
-  await getControl(`Remove ${targetTitle} mapping`).waitFor();
+  await app.getControl(`Remove ${targetTitle} mapping`).waitFor();
 };
 
 const measureOutputRmsDb = async () =>
@@ -25,10 +22,11 @@ const measureOutputRmsDb = async () =>
 
 const recordLaneByPedal = async index => {
   await app.panel.pressButton(LANE_SWITCHES[index]);
-  await getControl(`Finish recording Lane ${index + 1}`).waitFor();
+  await app.getControl(`Finish recording Lane ${index + 1}`).waitFor();
   await app.captureOutput(2);
   await app.panel.pressButton(LANE_SWITCHES[index]);
-  await getControl(`Lane ${index + 1}`, 'group')
+  await app
+    .getControl(`Lane ${index + 1}`, 'group')
     .getByText('Playing')
     .waitFor();
 };
@@ -38,15 +36,15 @@ test('a two-lane loop is built, with a preset change between its lanes, by pedal
     panelSettings: {accessoryIds: ['headphones'], isPedalPlugged: true},
   });
   await app.panel.pressButton('Unlock everything');
-  await getControl('Settings', 'tab').click();
-  await getControl(/^MIDI mappings/).click();
+  await app.getControl('Settings', 'tab').click();
+  await app.getControl(/^MIDI mappings/).click();
   await learnSwitch('Presets', 'Favorite 2', PRESET_SWITCH);
   for (const [index, switchName] of LANE_SWITCHES.entries()) {
     const targetTitle = `Lane ${index + 1} record, play, overdub`;
     await learnSwitch('Looper', targetTitle, switchName);
   }
-  await getControl('Back').click();
-  await getControl('Looper', 'tab').click();
+  await app.getControl('Back').click();
+  await app.getControl('Looper', 'tab').click();
   // The monitor is off, so whatever is heard from here on is the loop.
   expect(await measureOutputRmsDb()).toBe(-Infinity);
 
@@ -55,9 +53,9 @@ test('a two-lane loop is built, with a preset change between its lanes, by pedal
   await app.panel.pressButton(PRESET_SWITCH);
   await recordLaneByPedal(1);
 
-  await getControl('Stop Lane 1').click();
-  await getControl('Live', 'tab').click();
-  await getControl(/^Presets: Hard Tune/).waitFor();
+  await app.getControl('Stop Lane 1').click();
+  await app.getControl('Live', 'tab').click();
+  await app.getControl(/^Presets: Hard Tune/).waitFor();
   await app.captureOutput(1);
   await waitUntil(async () => (await measureOutputRmsDb()) > AUDIBLE_RMS_DB);
   expect(app.consoleErrors).toEqual([]);

@@ -13,10 +13,7 @@ beforeEach(async () => {
 });
 afterEach(() => app.close());
 
-const getControl = (name, role = 'button') =>
-  app.screen.getByRole(role, {name, exact: true});
-
-const pressControl = (name, role) => getControl(name, role).click();
+const pressControl = (name, role) => app.getControl(name, role).click();
 
 const dragAcross = async (locator, startFraction, endFraction) => {
   const {x, y, width, height} = await locator.boundingBox();
@@ -54,12 +51,12 @@ test(
     await app.panel.pressButton('Unlock everything');
     // Without effects, no tail carries a change beyond its region.
     for (const effectName of ['Compressor', 'Delay', 'Reverb']) {
-      await getControl(new RegExp(effectName), 'switch').uncheck();
+      await app.getControl(new RegExp(effectName), 'switch').uncheck();
     }
     await pressControl('Recorder', 'tab');
     await pressControl('Punch', 'switch');
-    await dragAcross(getControl(/^Punch 0/), 0.01, 2 / OVERVIEW_SEC);
-    expect(await readMarkersSec(getControl(/^Punch 0/))).toEqual([2, 4]);
+    await dragAcross(app.getControl(/^Punch 0/), 0.01, 2 / OVERVIEW_SEC);
+    expect(await readMarkersSec(app.getControl(/^Punch 0/))).toEqual([2, 4]);
     await pressControl('Punch', 'switch');
 
     await pressControl('Record');
@@ -71,13 +68,13 @@ test(
 
     await pressControl('Punch', 'switch');
     await pressControl('Record');
-    await getControl('Stop recording').waitFor();
+    await app.getControl('Stop recording').waitFor();
     await pressControl('Edit Track 1');
-    await dragAcross(getControl('Waveform of Track 1', 'img'), 0.6, 0.8);
+    await dragAcross(app.getControl('Waveform of Track 1', 'img'), 0.6, 0.8);
     await pressControl('Delete');
     await pressControl('Set loop');
     const [gapStartSec, gapEndSec] = await readMarkersSec(
-      getControl(/^Loop 0/),
+      app.getControl(/^Loop 0/),
     );
     await pressControl('Back');
     const sliceEdited = await exportMix();

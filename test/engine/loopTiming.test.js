@@ -1,9 +1,7 @@
 import path from 'node:path';
 import times from 'lodash/times';
-import {
-  createOfflineCore,
-  OUTPUT_CHANNEL_COUNT,
-} from '../../dev/addon/offlineCore';
+import {OUTPUT_CHANNEL_COUNT} from '../../dev/addon';
+import {createOfflineCore} from '../../dev/addon/offlineCore';
 import {LANE_COUNT} from '../../src/domain/looper';
 import {measureMaxDifference} from '../support/measurements';
 import {createImpulses, findOnsetFrames} from '../support/onsets';

@@ -36,6 +36,7 @@ export const openApp = async ({
   });
   context.setDefaultTimeout(TIMEOUT_MS);
   const page = await context.newPage();
+  const screen = page.locator('#app');
   const captureOutput = createOutputCapture(page);
   const consoleErrors = [];
   page.on('pageerror', error => consoleErrors.push(error.stack));
@@ -65,7 +66,9 @@ export const openApp = async ({
 
   return {
     page,
-    screen: page.locator('#app'),
+    screen,
+    getControl: (name, role = 'button') =>
+      screen.getByRole(role, {name, exact: true}),
     panel: createPanelDriver(page),
     consoleErrors,
     captureOutput,
