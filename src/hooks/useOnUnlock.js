@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
-import {selectIsProductUnlocked} from '../stores/slices/entitlements';
+import {selectIsProductUnlocked} from '../stores/slices/entitlements/selectors';
 
 /** Calls `onUnlock` when `productId` goes from locked to unlocked. */
 const useOnUnlock = (productId, onUnlock) => {

@@ -7,7 +7,7 @@ import {createBufferedStorage} from './createBufferedStorage';
 import {reportFailure, saveOnChange, showError} from './lifecycle';
 import {createRootReducer} from './reducers';
 import {startAudio} from './slices/audio/startAudio';
-import {startEntitlements} from './slices/entitlements';
+import {startEntitlements} from './slices/entitlements/thunks';
 import {startLive} from './slices/live/startLive';
 import {startLooper} from './slices/looper/startLooper';
 import {startMidi} from './slices/midi/startMidi';

@@ -9,7 +9,7 @@ import {
   selectManualOffsetMs,
   selectSourceMicId,
 } from '../../src/stores/slices/audio/selectors';
-import {selectProductStatus} from '../../src/stores/slices/entitlements';
+import {selectProductStatus} from '../../src/stores/slices/entitlements/selectors';
 import {selectLiveChain} from '../../src/stores/slices/live/selectors';
 import {selectVersions} from '../../src/stores/slices/looper/selectors';
 import {toggleLooperPlayback} from '../../src/stores/slices/looper/thunks';

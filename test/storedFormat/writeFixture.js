@@ -5,11 +5,11 @@ import {version} from '../../package.json';
 import {chainSchema} from '../../src/domain/chain';
 import {getEffectProductId, PRODUCT_IDS} from '../../src/domain/products';
 import {chainEdited, presetLoaded} from '../../src/stores/actions';
-import {restorePurchases} from '../../src/stores/slices/entitlements';
 import {
   setManualOffset,
   setSourceMic,
 } from '../../src/stores/slices/audio/thunks';
+import {restorePurchases} from '../../src/stores/slices/entitlements/thunks';
 import {laneChanged} from '../../src/stores/slices/looper';
 import {saveMapping} from '../../src/stores/slices/midi/thunks';
 import {

@@ -1,6 +1,6 @@
 import {chainSchema} from '../../src/domain/chain';
 import {chainEdited, presetLoaded} from '../../src/stores/actions';
-import {selectAccess} from '../../src/stores/slices/entitlements';
+import {selectAccess} from '../../src/stores/slices/entitlements/selectors';
 import {selectLiveChain} from '../../src/stores/slices/live/selectors';
 import {selectUserPresets} from '../../src/stores/slices/presets/selectors';
 import {

@@ -1,5 +1,5 @@
 import {PRODUCT_IDS} from '../../src/domain/products';
-import {selectAccess} from '../../src/stores/slices/entitlements';
+import {selectAccess} from '../../src/stores/slices/entitlements/selectors';
 import {selectLane} from '../../src/stores/slices/looper/selectors';
 import {advanceLane} from '../../src/stores/slices/looper/thunks';
 import {settingsChanged} from '../../src/stores/slices/settings';

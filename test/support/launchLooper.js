@@ -6,7 +6,7 @@ import map from 'lodash/map';
 import {readWavFile} from '../../dev/render/wavFile';
 import {ALL_PRODUCT_IDS} from '../../src/domain/products';
 import {readLoopLanes} from '../../src/services/database/loopRepository';
-import {selectAccess} from '../../src/stores/slices/entitlements';
+import {selectAccess} from '../../src/stores/slices/entitlements/selectors';
 import {
   selectLanes,
   selectStoredLanes,

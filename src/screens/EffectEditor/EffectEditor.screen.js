@@ -22,7 +22,7 @@ import {hasKeyParams} from '../../domain/engineChain';
 import {sortByProcessingOrder} from '../../domain/processingOrder';
 import {getEffectProductId} from '../../domain/products';
 import useChain from '../../hooks/useChain';
-import {selectAccess} from '../../stores/slices/entitlements';
+import {selectAccess} from '../../stores/slices/entitlements/selectors';
 
 const POSITION_OPTIONS = range(SLOT_COUNT).map(index => ({
   value: index,

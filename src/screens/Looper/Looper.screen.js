@@ -20,7 +20,7 @@ import {
   selectHasInput,
   selectIsSpeakerOutput,
 } from '../../stores/slices/audio/selectors';
-import {selectAccess} from '../../stores/slices/entitlements';
+import {selectAccess} from '../../stores/slices/entitlements/selectors';
 import {selectHasLoop} from '../../stores/slices/looper/selectors';
 import {clearAllLanes} from '../../stores/slices/looper/thunks';
 

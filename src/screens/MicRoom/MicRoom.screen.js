@@ -12,7 +12,7 @@ import useOpenStore from '../../hooks/useOpenStore';
 import {
   selectAccess,
   selectProductStatus,
-} from '../../stores/slices/entitlements';
+} from '../../stores/slices/entitlements/selectors';
 
 /** Edits the mic of the track `route.params.trackId`, or of the live chain without one. */
 const MicRoomScreen = ({route}) => {

@@ -14,10 +14,8 @@ import {APP_VERSION} from '../../constants/appVersion';
 import {ROUTE_NAMES} from '../../constants/routeNames';
 import {formatCount} from '../../domain/parameters';
 import {selectIsInputInUse} from '../../stores/slices/audio/selectors';
-import {
-  restorePurchases,
-  selectIsRestoring,
-} from '../../stores/slices/entitlements';
+import {selectIsRestoring} from '../../stores/slices/entitlements/selectors';
+import {restorePurchases} from '../../stores/slices/entitlements/thunks';
 
 const SettingsScreen = ({navigation}) => {
   const dispatch = useDispatch();

@@ -13,10 +13,8 @@ import ProductCard from '../../components/feature/store/ProductCard';
 import {getProduct, PRODUCT_IDS, PRODUCTS} from '../../domain/products';
 import useOnUnlock from '../../hooks/useOnUnlock';
 import useServices from '../../hooks/useServices';
-import {
-  restorePurchases,
-  selectIsRestoring,
-} from '../../stores/slices/entitlements';
+import {selectIsRestoring} from '../../stores/slices/entitlements/selectors';
+import {restorePurchases} from '../../stores/slices/entitlements/thunks';
 import styles from './Store.style';
 
 const SECTION_TITLES = {

@@ -10,7 +10,7 @@ import SelectionPanel from '../../components/feature/studio/SelectionPanel';
 import {PRODUCT_IDS} from '../../domain/products';
 import {hasClips} from '../../domain/recorder/project';
 import useEditedTrack from '../../hooks/useEditedTrack';
-import {selectAccess} from '../../stores/slices/entitlements';
+import {selectAccess} from '../../stores/slices/entitlements/selectors';
 
 const TITLE = 'Studio Editor';
 

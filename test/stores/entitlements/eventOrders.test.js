@@ -6,7 +6,7 @@ import {
   selectBuyingProductId,
   selectIsProductUnlocked,
   selectIsRestoring,
-} from '../../../src/stores/slices/entitlements';
+} from '../../../src/stores/slices/entitlements/selectors';
 import {launchEntitlements} from './support/launchEntitlements';
 
 const {looper, micModeling} = PRODUCT_IDS;

@@ -2,7 +2,7 @@ import {SLOW_RESPONSE_MS} from '../../../dev/store/nativeStore';
 import {APPROVAL_TIMEOUT_MS} from '../../../src/domain/entitlements/ledger';
 import {getEffectProductId, PRODUCT_IDS} from '../../../src/domain/products';
 import {STORE_TIMEOUT_MS} from '../../../src/services/purchases';
-import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {selectAccess} from '../../../src/stores/slices/entitlements/selectors';
 import {
   launchEntitlements,
   startDelayedCheck,

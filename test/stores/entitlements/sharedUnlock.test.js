@@ -1,7 +1,7 @@
 import {MISSING_GRACE_MS} from '../../../src/domain/entitlements/ledger';
 import {PRODUCT_IDS} from '../../../src/domain/products';
 import {STORE_TIMEOUT_MS} from '../../../src/services/purchases';
-import {selectRecordStatus} from '../../../src/stores/slices/entitlements';
+import {selectRecordStatus} from '../../../src/stores/slices/entitlements/selectors';
 import {
   launchEntitlements,
   startDelayedCheck,

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {PRODUCT_IDS} from '../../../src/domain/products';
-import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {selectAccess} from '../../../src/stores/slices/entitlements/selectors';
 import {laneChanged} from '../../../src/stores/slices/looper';
 import {selectLane} from '../../../src/stores/slices/looper/selectors';
 import {

@@ -1,5 +1,5 @@
 import {chainEdited} from '../../../src/stores/actions';
-import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {selectAccess} from '../../../src/stores/slices/entitlements/selectors';
 import {selectEffectiveLiveChain} from '../../../src/stores/slices/live/selectors';
 import {
   projectChanged,

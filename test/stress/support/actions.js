@@ -11,7 +11,7 @@ import {chainEdited} from '../../../src/stores/actions';
 import {
   buyProduct,
   restorePurchases,
-} from '../../../src/stores/slices/entitlements';
+} from '../../../src/stores/slices/entitlements/thunks';
 import {setSoundCheck} from '../../../src/stores/slices/live/thunks';
 import * as looperThunks from '../../../src/stores/slices/looper/thunks';
 import {saveMapping} from '../../../src/stores/slices/midi/thunks';

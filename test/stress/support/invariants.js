@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import {EFFECTS} from '../../../src/domain/effects';
 import {resolveDocumentPath} from '../../../src/services/documentFiles';
-import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {selectAccess} from '../../../src/stores/slices/entitlements/selectors';
 import {selectRecorderAccess} from '../../../src/stores/slices/recorder/selectors';
 
 export const WRITE_ERROR_MESSAGE = 'database or disk is full';

@@ -8,7 +8,7 @@ import {
   selectBackgroundMode,
   selectHasInput,
 } from '../../../src/stores/slices/audio/selectors';
-import {selectAccess} from '../../../src/stores/slices/entitlements';
+import {selectAccess} from '../../../src/stores/slices/entitlements/selectors';
 import {selectStoredLanes} from '../../../src/stores/slices/looper/selectors';
 import {stopLooper} from '../../../src/stores/slices/looper/thunks';
 import {selectProject} from '../../../src/stores/slices/recorder/selectors';

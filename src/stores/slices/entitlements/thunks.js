@@ -28,7 +28,7 @@ import {
   reportReceived,
   restoreFinished,
   restoreStarted,
-} from './slice';
+} from '.';
 
 const showNoticeIfAny = notice => dispatch => {
   if (notice) {

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {applySongKey, resolveEngineChain} from '../../../domain/engineChain';
 import {selectSourceMicId} from '../audio/selectors';
-import {selectAccess} from '../entitlements';
+import {selectAccess} from '../entitlements/selectors';
 import {selectTempoBpm} from '../tools/selectors';
 
 export const selectLiveChain = state => state.live.chain;

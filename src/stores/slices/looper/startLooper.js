@@ -11,7 +11,7 @@ import {resolveDocumentPath} from '../../../services/documentFiles';
 import {noticeShown} from '../../actions';
 import {addCleanup, observeState, reportFailure} from '../../lifecycle';
 import {audioActivityChanged} from '../audio';
-import {selectAccess} from '../entitlements';
+import {selectAccess} from '../entitlements/selectors';
 import {queueLooperAction} from './actionQueue';
 import {
   selectIsLoopRunning,

@@ -9,7 +9,7 @@ import {
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {noticeShown} from '../../actions';
 import {checkRecordingAllowed} from '../audio/thunks';
-import {selectAccess} from '../entitlements';
+import {selectAccess} from '../entitlements/selectors';
 import {selectMetronomeTempo} from '../tools/selectors';
 import {queueLooperAction} from './actionQueue';
 import {

@@ -6,7 +6,7 @@ import {resolveDocumentPath} from '../../../services/documentFiles';
 import {createCodedError} from '../../../utils/errors';
 import {noticeShown} from '../../actions';
 import {checkRecordingAllowed} from '../audio/thunks';
-import {selectAccess} from '../entitlements';
+import {selectAccess} from '../entitlements/selectors';
 import {queueAction} from './actionQueue';
 import {offerUndo} from './editThunks';
 import {pausePlayback} from './playback';

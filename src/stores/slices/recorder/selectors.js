@@ -9,7 +9,7 @@ import {
   listUnlockedTracks,
 } from '../../../domain/recorder/project';
 import {selectInputChannelCount} from '../audio/selectors';
-import {selectAccess} from '../entitlements';
+import {selectAccess} from '../entitlements/selectors';
 
 export const selectProject = state => state.recorder.project;
 

@@ -5,7 +5,7 @@ import {getClipsEndFrame} from '../../../domain/recorder/clips';
 import {findFreeTrackIndex} from '../../../domain/recorder/project';
 import {trackSchema} from '../../../domain/recorder/schemas';
 import {noticeShown} from '../../actions';
-import {selectAccess} from '../entitlements';
+import {selectAccess} from '../entitlements/selectors';
 import {selectEffectiveLiveChain} from '../live/selectors';
 import {queueIdleAction, queueTrackAction} from './actionQueue';
 import {

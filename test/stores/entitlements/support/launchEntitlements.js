@@ -5,12 +5,13 @@ import {createDatabase} from '../../../../src/services/database';
 import {readEntitlements} from '../../../../src/services/database/entitlementRepository';
 import {createPurchasesService} from '../../../../src/services/purchases';
 import {appStopped, noticeShown} from '../../../../src/stores/actions';
-import entitlements, {
+import entitlements from '../../../../src/stores/slices/entitlements';
+import {selectProductStatus} from '../../../../src/stores/slices/entitlements/selectors';
+import {
   buyProduct,
   restorePurchases,
-  selectProductStatus,
   startEntitlements,
-} from '../../../../src/stores/slices/entitlements';
+} from '../../../../src/stores/slices/entitlements/thunks';
 import {createSqliteConnection} from '../../../support/sqliteConnection';
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);

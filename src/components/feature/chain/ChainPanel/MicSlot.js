@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {ROUTE_NAMES} from '../../../../constants/routeNames';
 import {getMicModel} from '../../../../domain/mics';
-import {selectAccess} from '../../../../stores/slices/entitlements';
+import {selectAccess} from '../../../../stores/slices/entitlements/selectors';
 import {ListRow} from '../../../common';
 import MicDrawing from '../../mics/MicDrawing';
 

@@ -8,7 +8,7 @@ import {isEffectLocked} from '../../../../domain/chain';
 import {getEffectProductId} from '../../../../domain/products';
 import useChain from '../../../../hooks/useChain';
 import useOpenStore from '../../../../hooks/useOpenStore';
-import {selectAccess} from '../../../../stores/slices/entitlements';
+import {selectAccess} from '../../../../stores/slices/entitlements/selectors';
 import EffectPicker from '../EffectPicker';
 import SlotCard from '../SlotCard';
 import MicSlot from './MicSlot';

@@ -5,7 +5,7 @@ import {
   isEffectLocked,
 } from '../../../../domain/chain';
 import {EFFECTS} from '../../../../domain/effects';
-import {selectAccess} from '../../../../stores/slices/entitlements';
+import {selectAccess} from '../../../../stores/slices/entitlements/selectors';
 import {
   Button,
   Card,

@@ -10,7 +10,7 @@ import {PRODUCT_IDS} from '../../../../domain/products';
 import useOnUnlock from '../../../../hooks/useOnUnlock';
 import useOpenStore from '../../../../hooks/useOpenStore';
 import {chainEdited} from '../../../../stores/actions';
-import {selectAccess} from '../../../../stores/slices/entitlements';
+import {selectAccess} from '../../../../stores/slices/entitlements/selectors';
 import {FilterBar, IconBadge, OptionRow} from '../../../common';
 import MicDrawing from '../MicDrawing';
 import styles from './style';

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {isChainLocked} from '../../../../domain/chain';
 import {getMicModel} from '../../../../domain/mics';
 import {FAVORITE_SLOTS, listEffectNames} from '../../../../domain/presets';
-import {selectAccess} from '../../../../stores/slices/entitlements';
+import {selectAccess} from '../../../../stores/slices/entitlements/selectors';
 import {selectFavoriteIds} from '../../../../stores/slices/presets/selectors';
 import {IconButton, ListRow, Row, Text} from '../../../common';
 import styles from './style';

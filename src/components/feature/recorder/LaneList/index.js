@@ -7,7 +7,7 @@ import {PRODUCT_IDS} from '../../../../domain/products';
 import {formatCount} from '../../../../domain/parameters';
 import {MAX_TRACK_COUNT} from '../../../../domain/recorder/project';
 import useOpenStore from '../../../../hooks/useOpenStore';
-import {selectAccess} from '../../../../stores/slices/entitlements';
+import {selectAccess} from '../../../../stores/slices/entitlements/selectors';
 import {
   selectIsRecording,
   selectProject,

@@ -5,7 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ROUTE_NAMES} from '../../../../constants/routeNames';
 import {PRODUCT_IDS} from '../../../../domain/products';
 import useOpenStore from '../../../../hooks/useOpenStore';
-import {selectAccess} from '../../../../stores/slices/entitlements';
+import {selectAccess} from '../../../../stores/slices/entitlements/selectors';
 import {
   selectArmableChannelCount,
   selectIsRecording,

@@ -2,10 +2,10 @@ import {ActivityIndicator, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {colors} from '../../../../constants/theme';
 import {
-  buyProduct,
   selectBuyingProductId,
   selectProductStatus,
-} from '../../../../stores/slices/entitlements';
+} from '../../../../stores/slices/entitlements/selectors';
+import {buyProduct} from '../../../../stores/slices/entitlements/thunks';
 import {Chip, Pill} from '../../../common';
 import styles from './style';
 

@@ -5,7 +5,7 @@ import {
   selectProductStatus,
   selectRecordStatus,
   selectSharedVerifiedAt,
-} from '../../../../stores/slices/entitlements';
+} from '../../../../stores/slices/entitlements/selectors';
 import {formatDate} from '../../../../utils/formatDate';
 import {Icon, Row, Text} from '../../../common';
 import styles from './style';
