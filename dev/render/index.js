@@ -2,17 +2,11 @@ import mapValues from 'lodash/mapValues';
 import round from 'lodash/round';
 import {USAGE, listCatalog, parseOptions} from './options';
 import {renderTimed} from './renderTimed';
-import {readWavFile, writeWavFile} from './wavFile';
+import {readFirstChannel, writeWavFile} from './wavFile';
 
 const renderFile = async ([inputPath, outputPath], options) => {
   // The live path reads one channel of its input.
-  const {
-    channels: [input],
-    sampleRateHz,
-  } = readWavFile(inputPath);
-  if (!input?.length) {
-    throw new Error(`${inputPath} holds no audio frames`);
-  }
+  const {samples: input, sampleRateHz} = readFirstChannel(inputPath);
   const {left, right, ...figures} = await renderTimed(input, {
     ...options,
     sampleRateHz,

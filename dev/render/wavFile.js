@@ -61,6 +61,15 @@ export const readWavFile = filePath => {
   }
 };
 
+/** Returns {samples, sampleRateHz}. Throws if the file has no frames. */
+export const readFirstChannel = filePath => {
+  const {channels, sampleRateHz} = readWavFile(filePath);
+  if (!channels[0]?.length) {
+    throw new Error(`${filePath} holds no audio frames`);
+  }
+  return {samples: channels[0], sampleRateHz};
+};
+
 export const writeWavFile = (filePath, {channels, sampleRateHz}) => {
   const wav = new WaveFile();
   wav.fromScratch(channels.length, sampleRateHz, '32f', []);
