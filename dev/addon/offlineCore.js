@@ -3,7 +3,7 @@ import {slotsSchema} from '../../src/domain/chain';
 import {EFFECT_TYPES} from '../../src/domain/effects';
 import {resolveEngineSlots} from '../../src/domain/engineChain';
 import {CORE_EVENTS, createAudioService} from '../../src/services/audio';
-import {deinterleaveChannels, interleaveChannels} from './channels';
+import {deinterleaveChannels, interleaveChannels} from '../samples';
 import {OUTPUT_CHANNEL_COUNT, loadAddon} from '.';
 
 export const DEFAULT_SAMPLE_RATE_HZ = 48000;

@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues';
 import round from 'lodash/round';
+import {readFirstChannel, writeWavFile} from '../samples/wavFile';
 import {USAGE, listCatalog, parseOptions} from './options';
 import {renderTimed} from './renderTimed';
-import {readFirstChannel, writeWavFile} from './wavFile';
 
 const renderFile = async ([inputPath, outputPath], options) => {
   // The live path reads one channel of its input.

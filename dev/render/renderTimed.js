@@ -1,8 +1,8 @@
 import max from 'lodash/max';
 import sum from 'lodash/sum';
 import {OUTPUT_CHANNEL_COUNT} from '../addon';
-import {deinterleaveChannels} from '../addon/channels';
 import {DEFAULT_BLOCK_FRAMES, createMonitoringCore} from '../addon/offlineCore';
+import {deinterleaveChannels} from '../samples';
 
 const POLL_INTERVAL_FRAMES = 8192;
 const NS_PER_US = 1000;

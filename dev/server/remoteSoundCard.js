@@ -1,5 +1,5 @@
 import {MAX_BLOCK_FRAMES} from '../addon';
-import {convertBytesToSamples} from '../addon/channels';
+import {convertBytesToSamples} from '../samples';
 
 /**
  * The shell's sound card, played by the browser behind `rpc`. Each stream has its own WebSocket, on

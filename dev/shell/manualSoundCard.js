@@ -1,4 +1,4 @@
-import {deinterleaveChannels, interleaveChannels} from '../addon/channels';
+import {deinterleaveChannels, interleaveChannels} from '../samples';
 
 /**
  * A sound card with no clock, for tests: audio advances only in `process`.

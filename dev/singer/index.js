@@ -1,4 +1,4 @@
-import sumBy from 'lodash/sumBy';
+import {concatSignals} from '../samples';
 import {VOICE_TYPES, createDefaultNotes} from './phrase';
 import {UNVOICED_SOUNDS, renderUnvoiced} from './unvoiced';
 import {renderVoiced} from './voiced';
@@ -50,16 +50,6 @@ const splitIntoSegments = (notes, detuneCents) => {
   return segments;
 };
 
-const concatenateSamples = parts => {
-  const samples = new Float32Array(sumBy(parts, 'length'));
-  let offset = 0;
-  for (const part of parts) {
-    samples.set(part, offset);
-    offset += part.length;
-  }
-  return samples;
-};
-
 /**
  * Returns a sung phrase as a Float32Array that loops without a click: by default eight seconds,
  * slightly off key. A note is {midiNote, durationSec, vowel, consonant}, with a vowel of a, e, i, o
@@ -80,8 +70,8 @@ export const synthesizeSinger = ({
     notes ?? createDefaultNotes(options.voiceType),
     detuneCents,
   );
-  return concatenateSamples(
-    segments.map(({legatoNotes, sound, durationSec}, index) => {
+  return concatSignals(
+    ...segments.map(({legatoNotes, sound, durationSec}, index) => {
       const seed = options.seed * segments.length + index;
       return legatoNotes
         ? renderVoiced(legatoNotes, {...options, seed})

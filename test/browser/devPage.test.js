@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {writeWavFile} from '../../dev/render/wavFile';
+import {writeWavFile} from '../../dev/samples/wavFile';
 import {createSilence, createSine} from '../support/signals';
 import {createSuiteDirectory} from '../support/temporaryDirectories';
 import {openApp} from './support';

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {writeWavFile} from '../../dev/render/wavFile';
+import {writeWavFile} from '../../dev/samples/wavFile';
 import {synthesizeVowel} from '../../dev/singer';
 import {getCents, measurePitchHz} from '../support/measurePitch';
 import {createSuiteDirectory} from '../support/temporaryDirectories';

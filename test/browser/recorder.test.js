@@ -1,4 +1,4 @@
-import {readWavFile} from '../../dev/render/wavFile';
+import {readWavFile} from '../../dev/samples/wavFile';
 import {measureMaxDifference, measurePeakDb} from '../support/measurements';
 import {sliceSeconds} from '../support/signals';
 import {openApp} from './support';

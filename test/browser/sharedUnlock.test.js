@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {writeWavFile} from '../../dev/render/wavFile';
+import {writeWavFile} from '../../dev/samples/wavFile';
 import {measureToneDb} from '../support/measurements';
 import {createSine, sliceSeconds} from '../support/signals';
 import {createSuiteDirectory} from '../support/temporaryDirectories';

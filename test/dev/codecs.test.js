@@ -2,13 +2,14 @@ import {existsSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {
+  concatSignals,
   deinterleaveChannels,
   interleaveChannels,
-} from '../../dev/addon/channels';
-import {writeWavFile} from '../../dev/render/wavFile';
+} from '../../dev/samples';
+import {writeWavFile} from '../../dev/samples/wavFile';
 import {createCodecs} from '../../dev/shell/codecs';
 import {measureRmsDb, measureToneDb} from '../support/measurements';
-import {concatSignals, createSilence, createSine} from '../support/signals';
+import {createSilence, createSine} from '../support/signals';
 import {createSuiteDirectory} from '../support/temporaryDirectories';
 
 const SAMPLE_RATE_HZ = 48000;

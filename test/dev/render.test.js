@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {WaveFile} from 'wavefile';
 import {listCatalog, parseOptions} from '../../dev/render/options';
-import {readWavFile, writeWavFile} from '../../dev/render/wavFile';
+import {readWavFile, writeWavFile} from '../../dev/samples/wavFile';
 import {EFFECT_TYPES} from '../../src/domain/effects';
 import {MIC_MODELS} from '../../src/domain/mics';
 import {FACTORY_PRESETS} from '../../src/domain/presets';

@@ -1,12 +1,12 @@
 import mean from 'lodash/mean';
 import {synthesizeSibilant, synthesizeVowel} from '../../dev/singer';
 import {
+  measureLevelChangeDb,
   measureMaxDifference,
   measurePeak,
   measureToneDb,
 } from '../support/measurements';
 import {sliceSeconds} from '../support/signals';
-import {measureLevelChangeDb} from './support/analysis';
 import {renderEffect} from './support/renderEffect';
 import {
   measureFormantShiftSemitones,

@@ -1,3 +1,4 @@
+import {concatSignals} from '../../dev/samples';
 import {
   convertDbToGain,
   convertGainToDb,
@@ -6,7 +7,6 @@ import {
 } from '../support/measurements';
 import {
   SAMPLE_RATES_HZ,
-  concatSignals,
   createSignal,
   createSine,
   sliceSeconds,

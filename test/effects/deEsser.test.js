@@ -1,6 +1,7 @@
+import {concatSignals} from '../../dev/samples';
 import {synthesizeSibilant, synthesizeVowel} from '../../dev/singer';
-import {SAMPLE_RATES_HZ, concatSignals} from '../support/signals';
-import {measureLevelChangeDb} from './support/analysis';
+import {measureLevelChangeDb} from '../support/measurements';
+import {SAMPLE_RATES_HZ} from '../support/signals';
 import {
   measureSineGainDb,
   recordMeter,

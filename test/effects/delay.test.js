@@ -1,8 +1,8 @@
 import sum from 'lodash/sum';
+import {concatSignals} from '../../dev/samples';
 import {measurePeak, measureRmsDb} from '../support/measurements';
 import {
   SAMPLE_RATES_HZ,
-  concatSignals,
   countFrames,
   createImpulse,
   createSilence,

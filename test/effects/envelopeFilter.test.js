@@ -1,7 +1,7 @@
+import {concatSignals} from '../../dev/samples';
 import {convertDbToGain, measurePeak} from '../support/measurements';
 import {
   SAMPLE_RATES_HZ,
-  concatSignals,
   createNoise,
   createSilence,
   createSine,

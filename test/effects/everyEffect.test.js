@@ -4,9 +4,11 @@ import {
   createEngineChain,
   createMonitoringCore,
 } from '../../dev/addon/offlineCore';
+import {concatSignals} from '../../dev/samples';
 import {synthesizeSinger} from '../../dev/singer';
 import {EFFECTS} from '../../src/domain/effects';
 import {
+  measureLevelChangeDb,
   measureMaxDifference,
   measureMaxSecondDifference,
   measurePeak,
@@ -16,14 +18,12 @@ import {renderAcrossChange} from '../support/renderAcrossChange';
 import {renderChain} from '../support/renderChain';
 import {
   SAMPLE_RATES_HZ,
-  concatSignals,
   createImpulse,
   createNoise,
   createSilence,
   createSine,
   sliceSeconds,
 } from '../support/signals';
-import {measureLevelChangeDb} from './support/analysis';
 import {renderEffect} from './support/renderEffect';
 
 const PITCH_EFFECT_TYPES = ['pitchFix', 'choir', 'morph'];

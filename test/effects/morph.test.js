@@ -1,6 +1,8 @@
 import {synthesizeVowel} from '../../dev/singer';
-import {measureMaxDifference} from '../support/measurements';
-import {measureLevelChangeDb} from './support/analysis';
+import {
+  measureLevelChangeDb,
+  measureMaxDifference,
+} from '../support/measurements';
 import {renderEffect} from './support/renderEffect';
 import {
   measureFormantShiftSemitones,

@@ -1,9 +1,8 @@
-import {measureRmsDb} from '../support/measurements';
+import {measureLevelChangeDb, measureRmsDb} from '../support/measurements';
 import {SAMPLE_RATES_HZ, createNoise, createSine} from '../support/signals';
 import {
   getRelativeError,
   measureFrequencyHz,
-  measureLevelChangeDb,
   splitIntoWindows,
 } from './support/analysis';
 import {

@@ -1,4 +1,5 @@
 import {renderTimed} from '../../dev/render/renderTimed';
+import {concatSignals} from '../../dev/samples';
 import {
   VOICE_TYPES,
   synthesizeBreath,
@@ -7,17 +8,16 @@ import {
   synthesizeVowel,
 } from '../../dev/singer';
 import {
+  measureLevelChangeDb,
   measureMaxDifference,
   measureMaxSecondDifference,
 } from '../support/measurements';
 import {
-  concatSignals,
   countFrames,
   createSignal,
   createSilence,
   sliceSeconds,
 } from '../support/signals';
-import {measureLevelChangeDb} from './support/analysis';
 import {renderEffect} from './support/renderEffect';
 import {measurePhraseDelayMs} from './support/voice';
 

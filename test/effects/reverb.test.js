@@ -1,14 +1,15 @@
 import mean from 'lodash/mean';
 import range from 'lodash/range';
+import {concatSignals} from '../../dev/samples';
 import {synthesizeSinger} from '../../dev/singer';
 import {
   convertDbToGain,
+  measureLevelChangeDb,
   measureRmsDb,
   measureToneDb,
 } from '../support/measurements';
 import {
   SAMPLE_RATES_HZ,
-  concatSignals,
   countFrames,
   createImpulse,
   createSignal,
@@ -18,7 +19,6 @@ import {
 import {
   getRelativeError,
   measureCorrelation,
-  measureLevelChangeDb,
   splitIntoWindows,
 } from './support/analysis';
 import {renderEffect} from './support/renderEffect';

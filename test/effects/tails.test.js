@@ -2,6 +2,7 @@ import {
   createEngineChain,
   createMonitoringCore,
 } from '../../dev/addon/offlineCore';
+import {concatSignals} from '../../dev/samples';
 import {
   convertGainToDb,
   measureMaxDifference,
@@ -9,7 +10,7 @@ import {
 } from '../support/measurements';
 import {renderAcrossChange} from '../support/renderAcrossChange';
 import {renderChain} from '../support/renderChain';
-import {concatSignals, createSilence, createSine} from '../support/signals';
+import {createSilence, createSine} from '../support/signals';
 
 const note = createSine({seconds: 0.2});
 const input = concatSignals(note, createSilence({seconds: 6}));

@@ -2,6 +2,7 @@ import {
   createEngineChain,
   createMonitoringCore,
 } from '../../dev/addon/offlineCore';
+import {concatSignals} from '../../dev/samples';
 import {EFFECT_TYPES} from '../../src/domain/effects';
 import {MICS} from '../support/chains';
 import {
@@ -14,7 +15,6 @@ import {
 import {renderAcrossChange} from '../support/renderAcrossChange';
 import {renderChain} from '../support/renderChain';
 import {
-  concatSignals,
   countFrames,
   createNoise,
   createSilence,

@@ -1,3 +1,4 @@
+import {concatSignals} from '../../dev/samples';
 import {MICS, createCoveringChains} from '../support/chains';
 import {
   convertDbToGain,
@@ -8,7 +9,6 @@ import {
 } from '../support/measurements';
 import {renderChain} from '../support/renderChain';
 import {
-  concatSignals,
   createNoise,
   createSignal,
   createSilence,

@@ -2,15 +2,11 @@ import path from 'node:path';
 import times from 'lodash/times';
 import {OUTPUT_CHANNEL_COUNT} from '../../dev/addon';
 import {createOfflineCore} from '../../dev/addon/offlineCore';
+import {concatSignals} from '../../dev/samples';
 import {LANE_COUNT} from '../../src/domain/looper';
 import {measureMaxDifference} from '../support/measurements';
 import {createImpulses, findOnsetFrames} from '../support/onsets';
-import {
-  concatSignals,
-  countFrames,
-  createNoise,
-  createSilence,
-} from '../support/signals';
+import {countFrames, createNoise, createSilence} from '../support/signals';
 import {createSuiteDirectory} from '../support/temporaryDirectories';
 
 // A bar is 87,938.93 frames, and a whole number of bars makes an hour.

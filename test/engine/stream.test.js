@@ -4,6 +4,7 @@ import {
   createEngineChain,
   createMonitoringCore,
 } from '../../dev/addon/offlineCore';
+import {concatSignals} from '../../dev/samples';
 import {synthesizeSinger} from '../../dev/singer';
 import {MICS, createCoveringChains, createEverySlot} from '../support/chains';
 import {
@@ -15,7 +16,6 @@ import {pollEventsNamed} from '../support/pollEventsNamed';
 import {renderChain} from '../support/renderChain';
 import {
   SAMPLE_RATES_HZ,
-  concatSignals,
   createNoise,
   createSilence,
   createSine,

@@ -3,6 +3,7 @@ import {
   createMonitoringCore,
   createOfflineCore,
 } from '../../dev/addon/offlineCore';
+import {concatSignals} from '../../dev/samples';
 import {synthesizeSinger, VOICE_TYPES} from '../../dev/singer';
 import {
   DEFAULT_MIC_SETTINGS,
@@ -11,26 +12,25 @@ import {
   SOURCE_MICS,
 } from '../../src/domain/mics';
 import {
-  measureMaxSecondDifference,
-  measurePeak,
-  measureRmsDb,
-} from '../support/measurements';
-import {renderChain} from '../support/renderChain';
-import {
-  concatSignals,
-  createImpulse,
-  createSine,
-  SAMPLE_RATES_HZ,
-  sliceSeconds,
-} from '../support/signals';
-import {
   findClosestModels,
   HALF_OCTAVE_FREQUENCIES_HZ,
   measureAliasingDb,
   measureGainDb,
   measureResponseDb,
   renderSine,
-} from './measureMics';
+} from '../support/measureMics';
+import {
+  measureMaxSecondDifference,
+  measurePeak,
+  measureRmsDb,
+} from '../support/measurements';
+import {renderChain} from '../support/renderChain';
+import {
+  createImpulse,
+  createSine,
+  SAMPLE_RATES_HZ,
+  sliceSeconds,
+} from '../support/signals';
 
 const MIC_MODEL_IDS = MIC_MODELS.map(model => model.id);
 

@@ -8,7 +8,7 @@ import {CHROMATIC_SCALE_INDEX} from '../../src/domain/music';
 import {nameSchema} from '../../src/domain/names';
 import {FACTORY_PRESETS} from '../../src/domain/presets';
 import presetEntries from '../../src/resource/presets.json';
-import {measureLevelChangeDb} from '../effects/support/analysis';
+import {measureLevelChangeDb} from '../support/measurements';
 import {renderChain} from '../support/renderChain';
 
 const PRESET_COUNT = 55;

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {createEngineChain} from '../../dev/addon/offlineCore';
-import {readWavFile, writeWavFile} from '../../dev/render/wavFile';
+import {readWavFile, writeWavFile} from '../../dev/samples/wavFile';
 import {createDesktopShell} from '../../dev/shell';
 import {createManualSoundCard} from '../../dev/shell/manualSoundCard';
 import {createAudioService} from '../../src/services/audio';

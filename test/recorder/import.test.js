@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import range from 'lodash/range';
-import {interleaveChannels} from '../../dev/addon/channels';
-import {readWavFile} from '../../dev/render/wavFile';
+import {interleaveChannels} from '../../dev/samples';
+import {readWavFile} from '../../dev/samples/wavFile';
 import {runImportJob} from '../../src/services/audio/jobs';
 import {createCodedError} from '../../src/utils/errors';
 import {

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import {ROUTE_LOSS_REASONS} from '../../dev/addon';
+import {concatSignals} from '../../dev/samples';
 import {
   measureMaxDifference,
   measureMaxSecondDifference,
@@ -7,7 +8,6 @@ import {
   measureToneDb,
 } from '../support/measurements';
 import {
-  concatSignals,
   createNoise,
   createSilence,
   createSine,

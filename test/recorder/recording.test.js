@@ -2,10 +2,10 @@ import fs from 'node:fs';
 import range from 'lodash/range';
 import {ROUTE_LOSS_REASONS} from '../../dev/addon';
 import {createEngineChain} from '../../dev/addon/offlineCore';
+import {concatSignals} from '../../dev/samples';
 import {measureMaxDifference, measurePeak} from '../support/measurements';
 import {renderChain} from '../support/renderChain';
 import {
-  concatSignals,
   createNoise,
   createSilence,
   createSine,

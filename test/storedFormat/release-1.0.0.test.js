@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
-import {readWavFile} from '../../dev/render/wavFile';
+import {readWavFile} from '../../dev/samples/wavFile';
 import {listEffectTypes} from '../../src/domain/chain';
 import {getEffectProductId, PRODUCT_IDS} from '../../src/domain/products';
 import {resolveDocumentPath} from '../../src/services/documentFiles';

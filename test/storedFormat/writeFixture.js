@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {writeWavFile} from '../../dev/render/wavFile';
+import {writeWavFile} from '../../dev/samples/wavFile';
 import {version} from '../../package.json';
 import {chainSchema} from '../../src/domain/chain';
 import {getEffectProductId, PRODUCT_IDS} from '../../src/domain/products';

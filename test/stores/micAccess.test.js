@@ -1,3 +1,4 @@
+import {concatSignals} from '../../dev/samples';
 import {chainSchema} from '../../src/domain/chain';
 import {chainEdited, presetLoaded} from '../../src/stores/actions';
 import {selectAccess} from '../../src/stores/slices/entitlements/selectors';
@@ -12,7 +13,7 @@ import {freezeTrack} from '../../src/stores/slices/recorder/freezing';
 import {settingsChanged} from '../../src/stores/slices/settings';
 import {launchRecorder} from '../support/launchRecorder';
 import {measureMaxDifference, measureRmsDb} from '../support/measurements';
-import {concatSignals, createSine, sliceSeconds} from '../support/signals';
+import {createSine, sliceSeconds} from '../support/signals';
 import {waitUntil} from '../support/waitUntil';
 
 const TELEPHONE_CHAIN = chainSchema.parse({

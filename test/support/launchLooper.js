@@ -3,7 +3,8 @@ import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
-import {readWavFile} from '../../dev/render/wavFile';
+import {concatSignals} from '../../dev/samples';
+import {readWavFile} from '../../dev/samples/wavFile';
 import {ALL_PRODUCT_IDS} from '../../src/domain/products';
 import {readLoopLanes} from '../../src/services/database/loopRepository';
 import {selectAccess} from '../../src/stores/slices/entitlements/selectors';
@@ -16,7 +17,7 @@ import {LOOP_DIRECTORY} from '../../src/stores/slices/looper/storage';
 import {advanceLane} from '../../src/stores/slices/looper/thunks';
 import {createTestPhone} from './createTestPhone';
 import {launchStore} from './launchStore';
-import {concatSignals, createSilence} from './signals';
+import {createSilence} from './signals';
 import {waitUntil} from './waitUntil';
 
 const POLL_INTERVAL_FRAMES = 48000;

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import {readWavFile} from '../../dev/render/wavFile';
+import {readWavFile} from '../../dev/samples/wavFile';
 import {ALL_PRODUCT_IDS} from '../../src/domain/products';
 import {selectAccess} from '../../src/stores/slices/entitlements/selectors';
 import {exportMix} from '../../src/stores/slices/recorder/exportThunks';

@@ -1,4 +1,5 @@
 import {DEFAULT_SAMPLE_RATE_HZ} from '../../dev/addon/offlineCore';
+import {concatSignals} from '../../dev/samples';
 
 const {PI, abs, cos, hypot, log10, max, sin, sqrt} = Math;
 
@@ -18,6 +19,10 @@ export const measureRmsDb = samples =>
       samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length,
     ),
   );
+
+/** Returns the mean power of the two output channels relative to mono `input`. */
+export const measureLevelChangeDb = (input, {left, right}) =>
+  measureRmsDb(concatSignals(left, right)) - measureRmsDb(input);
 
 /** Returns the peak level of the component at `frequencyHz`, under a Hann window. */
 export const measureToneDb = (

@@ -1,4 +1,4 @@
-import {concatSignals} from './signals';
+import {concatSignals} from '../../dev/samples';
 import {waitUntil} from './waitUntil';
 
 // Less than the playback buffer holds at 44.1 and 48 kHz.

@@ -1,4 +1,4 @@
-import {concatSignals} from './signals';
+import {concatSignals} from '../../dev/samples';
 
 /** Renders `input`, awaiting `change` before the frame `changeFrame`. Resolves to {left, right}. */
 export const renderAcrossChange = async (core, input, changeFrame, change) => {

@@ -39,18 +39,6 @@ export const createNoise = ({seed = 1, amplitude = 0.25, ...options} = {}) => {
   }, options);
 };
 
-export const concatSignals = (...signals) => {
-  const result = new Float32Array(
-    signals.reduce((length, signal) => length + signal.length, 0),
-  );
-  let offset = 0;
-  for (const signal of signals) {
-    result.set(signal, offset);
-    offset += signal.length;
-  }
-  return result;
-};
-
 /** Returns a view from `startSec` to `endSec`, or to the end. */
 export const sliceSeconds = (
   samples,

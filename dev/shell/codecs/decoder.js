@@ -1,6 +1,6 @@
 import {decodeChunked} from 'audio-decode';
 import {createCodedError} from '../../../src/utils/errors';
-import {interleaveChannels} from '../../addon/channels';
+import {interleaveChannels} from '../../samples';
 import {inspectFile} from './inspection';
 
 const READ_BYTES = 2 ** 18;

@@ -2,7 +2,8 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {Note} from 'tonal';
-import {writeWavFile} from '../../render/wavFile';
+import {concatSignals} from '../../samples';
+import {writeWavFile} from '../../samples/wavFile';
 import {synthesizeSinger} from '../../singer';
 
 const SAMPLE_RATE_HZ = 44100;
@@ -30,9 +31,7 @@ const synthesizeArpeggio = (noteNames, frameCount) => {
 const writeSong = (filePath, phraseChannels) =>
   writeWavFile(filePath, {
     channels: phraseChannels.map(phrase =>
-      new Float32Array(PHRASE_COUNT * phrase.length).map(
-        (_, frame) => phrase[frame % phrase.length],
-      ),
+      concatSignals(...Array(PHRASE_COUNT).fill(phrase)),
     ),
     sampleRateHz: SAMPLE_RATE_HZ,
   });

@@ -1,5 +1,5 @@
 import {EventEmitter, on} from 'node:events';
-import {deinterleaveChannels} from '../../../dev/addon/channels';
+import {deinterleaveChannels} from '../../../dev/samples';
 
 const FRAME_BYTES = 2 * Float32Array.BYTES_PER_ELEMENT;
 

@@ -1,8 +1,7 @@
 import range from 'lodash/range';
 import {DEFAULT_SAMPLE_RATE_HZ} from '../../../dev/addon/offlineCore';
 import {getCents} from '../../support/measurePitch';
-import {measureRmsDb} from '../../support/measurements';
-import {concatSignals, countFrames} from '../../support/signals';
+import {countFrames} from '../../support/signals';
 
 /** Drops a last window that is incomplete. */
 export const splitIntoWindows = (samples, windowSec) => {
@@ -14,10 +13,6 @@ export const splitIntoWindows = (samples, windowSec) => {
 
 export const getRelativeError = (actual, expected) =>
   Math.abs(actual / expected - 1);
-
-/** Returns the mean power of the two output channels relative to mono `input`. */
-export const measureLevelChangeDb = (input, {left, right}) =>
-  measureRmsDb(concatSignals(left, right)) - measureRmsDb(input);
 
 const getDotProduct = (first, second) =>
   first.reduce((sum, value, index) => sum + value * second[index], 0);

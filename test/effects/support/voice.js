@@ -1,14 +1,10 @@
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
-import {measureBandSlopes, measureDelayMs} from '../../../bench/score/delay';
+import {measureBandSlopes, measureDelayMs} from '../../support/spectral/delay';
 import {
   getEnvelopeErrorDb,
   measureEnvelope,
-} from '../../../bench/score/envelope';
-import {
-  ANALYSIS_RATE_HZ,
-  createSpectrumAnalyzer,
-} from '../../../bench/score/spectrum';
+} from '../../support/spectral/envelope';
 import {DEFAULT_SAMPLE_RATE_HZ} from '../../../dev/addon/offlineCore';
 import {
   getCents,
@@ -16,6 +12,10 @@ import {
   measurePitchTrack,
 } from '../../support/measurePitch';
 import {measurePeak} from '../../support/measurements';
+import {
+  ANALYSIS_RATE_HZ,
+  createSpectrumAnalyzer,
+} from '../../support/spectral/spectrum';
 
 const DECIMATION = DEFAULT_SAMPLE_RATE_HZ / ANALYSIS_RATE_HZ;
 // Covers a synthesized note's fade and the pitch measure's window.

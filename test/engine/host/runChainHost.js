@@ -1,4 +1,4 @@
-import {convertBytesToSamples} from '../../../dev/addon/channels';
+import {convertBytesToSamples} from '../../../dev/samples';
 import {runProgram} from '../../support/runProgram';
 
 /** Returns the left channel of `input` through a build of ChainHost.cpp. */

@@ -1,10 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import once from 'lodash/once';
-import {
-  convertBytesToSamples,
-  interleaveChannels,
-} from '../../../dev/addon/channels';
+import {convertBytesToSamples, interleaveChannels} from '../../../dev/samples';
 import {synthesizeSinger} from '../../../dev/singer';
 import {runProgram} from '../../support/runProgram';
 import {createTemporaryDirectory} from '../../support/temporaryDirectories';

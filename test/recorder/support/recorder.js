@@ -5,7 +5,7 @@ import {
   DEFAULT_SAMPLE_RATE_HZ,
   createOfflineCore,
 } from '../../../dev/addon/offlineCore';
-import {readWavFile, writeWavFile} from '../../../dev/render/wavFile';
+import {readWavFile, writeWavFile} from '../../../dev/samples/wavFile';
 import {runExportJob, runFreezeJob} from '../../../src/services/audio/jobs';
 import {pumpAudio} from '../../support/pumpAudio';
 import {createSilence} from '../../support/signals';

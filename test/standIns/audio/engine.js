@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import {readWavFile, writeWavFile} from '../../../dev/render/wavFile';
+import {readWavFile, writeWavFile} from '../../../dev/samples/wavFile';
 import {CORE_COMMANDS} from '../../../src/services/audio';
 import {createCodedError} from '../../../src/utils/errors';
 

@@ -1,3 +1,4 @@
+import {concatSignals} from '../../../dev/samples';
 import {selectLoop} from '../../../src/stores/slices/looper/selectors';
 import {advanceLane} from '../../../src/stores/slices/looper/thunks';
 import {settingsChanged} from '../../../src/stores/slices/settings';
@@ -14,7 +15,6 @@ import {
   findOnsetFrames,
 } from '../../support/onsets';
 import {
-  concatSignals,
   countFrames,
   createNoise,
   createSilence,

@@ -1,3 +1,4 @@
+import {concatSignals} from '../../../dev/samples';
 import {laneChanged} from '../../../src/stores/slices/looper';
 import {
   advanceLane,
@@ -24,7 +25,6 @@ import {
   findOnsetFrames,
 } from '../../support/onsets';
 import {
-  concatSignals,
   countFrames,
   createSilence,
   createSine,

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {writeWavFile} from '../../../dev/render/wavFile';
+import {writeWavFile} from '../../../dev/samples/wavFile';
 import {backingTrackSchema} from '../../../src/domain/recorder/schemas';
 import {selectBackgroundMode} from '../../../src/stores/slices/audio/selectors';
 import {

@@ -1,3 +1,4 @@
+import {concatSignals} from '../../../dev/samples';
 import {chainEdited} from '../../../src/stores/actions';
 import {selectAccess} from '../../../src/stores/slices/entitlements/selectors';
 import {selectEffectiveLiveChain} from '../../../src/stores/slices/live/selectors';
@@ -40,7 +41,6 @@ import {
   createNoise,
   createSilence,
   createSine,
-  concatSignals,
   sliceSeconds,
 } from '../../support/signals';
 import {waitUntil} from '../../support/waitUntil';

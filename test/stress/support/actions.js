@@ -1,6 +1,6 @@
 import path from 'node:path';
 import xor from 'lodash/xor';
-import {writeWavFile} from '../../../dev/render/wavFile';
+import {writeWavFile} from '../../../dev/samples/wavFile';
 import {EFFECTS} from '../../../src/domain/effects';
 import {MIC_MODELS} from '../../../src/domain/mics';
 import {MIDI_TARGET_GROUPS} from '../../../src/domain/midi/targets';

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {WaveFile} from 'wavefile';
-import {interleaveChannels} from '../addon/channels';
+import {interleaveChannels} from '.';
 
 const FORMAT_TAGS = {pcm: 1, float: 3, aLaw: 6, muLaw: 7, extensible: 0xfffe};
 

@@ -20,3 +20,15 @@ export const deinterleaveChannels = (samples, channelCount) =>
 /** Copies `bytes`, because a Buffer's offset need not be aligned for floats. */
 export const convertBytesToSamples = bytes =>
   new Float32Array(new Uint8Array(bytes).buffer);
+
+export const concatSignals = (...signals) => {
+  const result = new Float32Array(
+    signals.reduce((length, signal) => length + signal.length, 0),
+  );
+  let offset = 0;
+  for (const signal of signals) {
+    result.set(signal, offset);
+    offset += signal.length;
+  }
+  return result;
+};

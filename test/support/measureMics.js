@@ -2,9 +2,9 @@ import mean from 'lodash/mean';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import {MIC_MODELS, resolveEngineMic} from '../../src/domain/mics';
-import {convertDbToGain, measureToneDb} from '../support/measurements';
-import {renderChain} from '../support/renderChain';
-import {createSine, sliceSeconds} from '../support/signals';
+import {convertDbToGain, measureToneDb} from './measurements';
+import {renderChain} from './renderChain';
+import {createSine, sliceSeconds} from './signals';
 
 const SETTLING_SEC = 0.1;
 
