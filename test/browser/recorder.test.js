@@ -5,6 +5,8 @@ import {openApp} from './support';
 
 // What the ruler spans while the project is shorter than this.
 const OVERVIEW_SEC = 15;
+// A marker's label is rounded down by up to 0.1 s, and an edit fades for 10 ms beyond its region.
+const EDIT_END_MARGIN_SEC = 0.11;
 const TEST_TIMEOUT_MS = 300000;
 
 let app;
@@ -89,7 +91,7 @@ test(
     expect(measurePeakDb(sliceEdited(gapStartSec + 0.2, gapEndSec - 0.1))).toBe(
       -Infinity,
     );
-    expect(measureChange(gapEndSec + 0.1)).toBe(0);
+    expect(measureChange(gapEndSec + EDIT_END_MARGIN_SEC)).toBe(0);
     expect(app.consoleErrors).toEqual([]);
   },
   TEST_TIMEOUT_MS,
