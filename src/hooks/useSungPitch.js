@@ -5,10 +5,13 @@ import useInputReading from './useInputReading';
 // About 0.3 s of level events, so that a consonant does not blank the note.
 const HOLD_EVENT_COUNT = 9;
 
+// Quieter than any singing, but hum at this level has a pitch.
+const MIN_VOICE_PEAK_DB = -50;
+
 const SILENT_READING = {pitch: null, holdCount: 0};
 
-const updateReading = ({pitch, holdCount}, pitchHz) => {
-  if (pitchHz > 0) {
+const updateReading = ({pitch, holdCount}, {pitchHz, inputPeakDb}) => {
+  if (pitchHz > 0 && inputPeakDb >= MIN_VOICE_PEAK_DB) {
     return {pitch: describePitch(pitchHz), holdCount: HOLD_EVENT_COUNT};
   }
   return holdCount > 0 ? {pitch, holdCount: holdCount - 1} : SILENT_READING;
@@ -17,8 +20,8 @@ const updateReading = ({pitch, holdCount}, pitchHz) => {
 /** Returns describePitch of the note being sung, or null. For leaf components only. */
 const useSungPitch = () => {
   const [reading, setReading] = useInputReading(SILENT_READING);
-  useAudioEvent('level', ({pitchHz}) =>
-    setReading(previous => updateReading(previous, pitchHz)),
+  useAudioEvent('level', level =>
+    setReading(previous => updateReading(previous, level)),
   );
   return reading.pitch;
 };

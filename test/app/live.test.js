@@ -96,6 +96,12 @@ test('a phone call clears the tuner', async () => {
   expect(await screen.findByLabelText('Sung note: none')).toBeOnTheScreen();
 });
 
+test('the tuner ignores faint hum', async () => {
+  await singNote(await renderApp(), {frequencyHz: 120, amplitude: 0.002});
+
+  expect(screen.getByLabelText('Sung note: none')).toBeOnTheScreen();
+});
+
 test('level events do not re-render the screen', async () => {
   const phone = await renderApp();
   await screen.findByLabelText(/^Round-trip delay/);
