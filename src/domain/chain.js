@@ -1,21 +1,15 @@
-import mapValues from 'lodash/mapValues';
 import {z} from 'zod';
 import {EFFECTS, getDefaultParams} from './effects';
 import {MIC_MODELS, micSettingsSchema} from './mics';
+import {createParamsSchema} from './paramsSchema';
 
 export const SLOT_COUNT = 4;
-
-const createParamSchema = ({min, max, default: defaultValue, unit}) => {
-  // A parameter with no unit is an index or a count.
-  const numberSchema = unit === undefined ? z.int() : z.number();
-  return numberSchema.min(min).max(max).default(defaultValue);
-};
 
 const createSlotSchema = ({id, params}) =>
   z.object({
     effectType: z.literal(id),
     bypass: z.boolean().default(false),
-    params: z.strictObject(mapValues(params, createParamSchema)).prefault({}),
+    params: createParamsSchema(params),
   });
 
 const slotSchema = z.discriminatedUnion(

@@ -1,7 +1,8 @@
 import mapValues from 'lodash/mapValues';
-import {z} from 'zod';
 import micModels from '../resource/mics.json';
 import sourceMics from '../resource/sourceMics.json';
+import {convertGainToDb} from '../utils/decibels';
+import {createParamsSchema} from './paramsSchema';
 
 const SPEED_OF_SOUND_CM_PER_SEC = 34300;
 
@@ -70,14 +71,7 @@ export const DEFAULT_MIC_SETTINGS = mapValues(
   definition => definition.default,
 );
 
-/** Validates partial or undefined settings and fills in the defaults. */
-export const micSettingsSchema = z
-  .strictObject(
-    mapValues(MIC_SETTING_DEFINITIONS, ({min, max, default: defaultValue}) =>
-      z.number().min(min).max(max).default(defaultValue),
-    ),
-  )
-  .prefault({});
+export const micSettingsSchema = createParamsSchema(MIC_SETTING_DEFINITIONS);
 
 export const getMicModel = micModelId =>
   MIC_MODELS.find(model => model.id === micModelId);
@@ -112,8 +106,9 @@ const getProximityShelf = (model, distanceCm) => {
 };
 
 const getShelfGainDb = ({poleHz, zeroHz}, frequencyHz) =>
-  20 *
-  Math.log10(Math.hypot(frequencyHz, zeroHz) / Math.hypot(frequencyHz, poleHz));
+  convertGainToDb(
+    Math.hypot(frequencyHz, zeroHz) / Math.hypot(frequencyHz, poleHz),
+  );
 
 const getBellParams = bells =>
   Object.fromEntries(

@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import {SLOT_COUNT} from '../chain';
 import {EFFECTS} from '../effects';
 import {LANE_COUNT} from '../looper';
+import {isKnobParam} from '../paramsSchema';
 import {FAVORITE_SLOTS} from '../presets';
 
 const LANE_ACTIONS = [
@@ -22,7 +23,7 @@ const listLaneTargets = index =>
 
 const listKnobTargets = effect =>
   Object.entries(effect.params)
-    .filter(([, definition]) => 'unit' in definition)
+    .filter(([, definition]) => isKnobParam(definition))
     .map(([name, definition]) => ({
       id: `knob:${effect.id}:${name}`,
       title: [

@@ -1,4 +1,5 @@
 import {getEffect} from '../../../../domain/effects';
+import {isKnobParam} from '../../../../domain/paramsSchema';
 import {Card, Knob, KnobGroup} from '../../../common';
 
 // Parameters that another one overrides.
@@ -14,7 +15,8 @@ const ParamKnobs = ({slot, band, onChange}) => (
     <KnobGroup>
       {Object.entries(getEffect(slot.effectType).params)
         .filter(
-          ([, definition]) => 'unit' in definition && definition.band === band,
+          ([, definition]) =>
+            isKnobParam(definition) && definition.band === band,
         )
         .map(([name, definition]) => (
           <Knob
