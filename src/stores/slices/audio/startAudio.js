@@ -10,8 +10,8 @@ import {
   selectRecordingOffsetMs,
 } from './selectors';
 import {syncStream} from './syncStream';
-import {applyRoute, retryStream} from './thunks';
-import {audioStateChanged} from '.';
+import {applyRoute} from './thunks';
+import {audioStateChanged, streamRetryRequested} from '.';
 
 const muteMonitor = cause => (dispatch, getState) => {
   if (getState().settings.monitorOn) {
@@ -36,7 +36,7 @@ const handleDeviceChange =
       reason === 'added' &&
       getState().audio.streamFault !== 'interrupted'
     ) {
-      dispatch(retryStream());
+      dispatch(streamRetryRequested());
     }
   };
 
@@ -47,7 +47,7 @@ const handleInterruption =
       dispatch(muteMonitor('A call or another app took the audio'));
       dispatch(audioStateChanged({streamFault: 'interrupted'}));
     } else {
-      dispatch(retryStream());
+      dispatch(streamRetryRequested());
     }
   };
 
@@ -82,7 +82,7 @@ const handleAppStateChange =
   async (dispatch, getState, {permissions}) => {
     dispatch(audioStateChanged({isForeground}));
     if (isForeground) {
-      dispatch(retryStream());
+      dispatch(streamRetryRequested());
       dispatch(
         audioStateChanged({
           microphonePermission: await permissions.check('microphone'),

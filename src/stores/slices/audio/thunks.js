@@ -5,13 +5,14 @@ import {
   isSpeakerRoute,
 } from '../../../domain/route';
 import {noticeShown} from '../../actions';
+import {observeState} from '../../lifecycle';
 import {settingsChanged} from '../settings';
 import {
   selectHasInput,
   selectIsMicrophoneDenied,
   selectRoute,
 } from './selectors';
-import {audioStateChanged, streamRetryRequested} from '.';
+import {audioActivityChanged, audioStateChanged} from '.';
 
 const BYTES_PER_MB = 1e6;
 const MIN_FREE_MB = 200;
@@ -29,7 +30,13 @@ export const applyRoute = route => (dispatch, getState) => {
   dispatch(audioStateChanged({route}));
 };
 
-export const retryStream = () => streamRetryRequested();
+/** Keeps `source`'s activity mode equal to `selectMode`'s result. */
+export const observeAudioActivity = (source, selectMode) => dispatch =>
+  dispatch(
+    observeState(selectMode, mode =>
+      dispatch(audioActivityChanged({source, mode})),
+    ),
+  );
 
 export const setSourceMic = sourceMicId => (dispatch, getState) => {
   const state = getState();

@@ -10,7 +10,7 @@ import {createRecordingStopNotice} from '../../../domain/recorder/messages';
 import {resolveDocumentPath} from '../../../services/documentFiles';
 import {noticeShown} from '../../actions';
 import {addCleanup, observeState, reportFailure} from '../../lifecycle';
-import {audioActivityChanged} from '../audio';
+import {observeAudioActivity} from '../audio/thunks';
 import {selectAccess} from '../entitlements/selectors';
 import {queueLooperAction} from './actionQueue';
 import {
@@ -135,11 +135,7 @@ export const startLooper =
         () => dispatch(startLoopStorage()),
       ),
     );
-    dispatch(
-      observeState(selectActivityMode, mode =>
-        dispatch(audioActivityChanged({source: 'looper', mode})),
-      ),
-    );
+    dispatch(observeAudioActivity('looper', selectActivityMode));
     dispatch(
       observeState(
         selectIsRunningWhileLocked,

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import {observeState} from '../../lifecycle';
-import {audioActivityChanged} from '../audio';
+import {observeAudioActivity} from '../audio/thunks';
 import {selectHasInput} from '../audio/selectors';
 import {selectEngineProject, selectMonitoredTracks} from './engineSelectors';
 import {
@@ -58,8 +58,6 @@ export const syncEngine =
         observeState(selectActiveLoopRegion, region =>
           audio.setLoopRegion({region}),
         ),
-        observeState(selectActivityMode, mode =>
-          dispatch(audioActivityChanged({source: 'recorder', mode})),
-        ),
+        observeAudioActivity('recorder', selectActivityMode),
       ].map(observer => dispatch(observer)),
     );

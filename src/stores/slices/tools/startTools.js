@@ -3,7 +3,7 @@ import {CLICK_VOLUME} from '../../../domain/metronome';
 import {hasClips} from '../../../domain/recorder/project';
 import {listWarmUpTones} from '../../../domain/warmUps';
 import {addCleanup, observeState} from '../../lifecycle';
-import {audioActivityChanged} from '../audio';
+import {observeAudioActivity} from '../audio/thunks';
 import {selectProject} from '../recorder/selectors';
 import {settingsChanged} from '../settings';
 import {
@@ -56,11 +56,7 @@ export const startTools =
         ),
       ),
     );
-    dispatch(
-      observeState(selectActivityMode, mode =>
-        dispatch(audioActivityChanged({source: 'tools', mode})),
-      ),
-    );
+    dispatch(observeAudioActivity('tools', selectActivityMode));
     dispatch(followProjectTempo());
     await dispatch(observeState(selectMetronomeOptions, audio.setMetronome));
     // The core gets the whole warm-up at once, so it needs no JavaScript timer off screen.

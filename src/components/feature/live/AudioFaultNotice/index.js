@@ -1,7 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
 import useServices from '../../../../hooks/useServices';
 import {selectIsMicrophoneDenied} from '../../../../stores/slices/audio/selectors';
-import {retryStream} from '../../../../stores/slices/audio/thunks';
+import {streamRetryRequested} from '../../../../stores/slices/audio';
 import {InlineNotice} from '../../../common';
 
 const STREAM_FAULT_MESSAGES = {
@@ -35,7 +35,7 @@ const AudioFaultNotice = () => {
         isError
         message={STREAM_FAULT_MESSAGES[streamFault]}
         actionTitle="Try again"
-        onAction={() => dispatch(retryStream())}
+        onAction={() => dispatch(streamRetryRequested())}
       />
     );
   }
